@@ -1,0 +1,2 @@
+export * from './night';
+export * from './time';
