@@ -12,6 +12,7 @@ export * from './photos';
 export * from './pregnancy';
 export * from './pumping';
 export * from './records';
+export * from './sharing';
 export * from './stash';
 export * from './statistics';
 export * from './sync';
