@@ -37,8 +37,13 @@ export interface DatabaseStatus {
   removedBabies: readonly { babyId: string; name: string }[];
   /** False while older shards are still being read after start-up. */
   isHistoryLoaded: boolean;
-  /** True once a pull has reached the end of the server's history on this device. */
+  /**
+   * True once a pull has reached the end of the server's history on this device. False again while
+   * an unreadable shard awaits its refetch.
+   */
   hasCompletedPull: boolean;
+  /** True if storage holds unsent changes that could not be read at start-up. */
+  hasUnreadableChanges: boolean;
 }
 
 /**
@@ -60,9 +65,13 @@ export interface LocalDatabase {
   subscribe(listener: () => void): Unsubscribe;
   /**
    * Validates and stamps `drafts`, then stores them in one atomic write. Rejects with nothing
-   * changed if a draft is invalid (`InvalidRecordError`) or storage fails.
+   * changed if a draft is invalid (`InvalidRecordError`) or storage fails. A large action yields to
+   * the event loop and to other saves, and reports its progress from 0 to 1.
    */
-  saveChanges(drafts: readonly DraftChange[]): Promise<void>;
+  saveChanges(
+    drafts: readonly DraftChange[],
+    onProgress?: (fraction: number) => void,
+  ): Promise<void>;
   discardRejectedChange(collection: CollectionName, id: string): Promise<void>;
   dismissRemovedBaby(babyId: string): Promise<void>;
   waitForHistory(): Promise<void>;

@@ -1,0 +1,39 @@
+import type { AxiosInstance } from 'axios';
+import {
+  SECOND_MS,
+  type PullResponse,
+  type PushResponse,
+  type TransferredChange,
+} from '@moonwren/core';
+
+/** Allows a full pull page over a slow connection. */
+const PULL_TRANSFER_TIMEOUT_MS = 30 * SECOND_MS;
+
+export async function pushChanges(
+  http: AxiosInstance,
+  changes: readonly TransferredChange[],
+  signal: AbortSignal,
+): Promise<PushResponse> {
+  const { data } = await http.post<PushResponse>('/sync/push', { changes }, { signal });
+  // A captive portal answers 200 with a page of its own.
+  if (data.results?.length !== changes.length) {
+    throw new Error(`Push response does not have ${changes.length} results`);
+  }
+  return data;
+}
+
+export async function pullChanges(
+  http: AxiosInstance,
+  { cursor, waitSeconds }: { cursor?: string; waitSeconds?: number },
+  signal: AbortSignal,
+): Promise<PullResponse> {
+  const { data } = await http.get<PullResponse>('/sync/pull', {
+    params: { since: cursor, wait: waitSeconds },
+    timeout: (waitSeconds ?? 0) * SECOND_MS + PULL_TRANSFER_TIMEOUT_MS,
+    signal,
+  });
+  if (typeof data.cursor !== 'string') {
+    throw new Error('Pull response has no cursor');
+  }
+  return data;
+}

@@ -1,0 +1,95 @@
+import { isEqual, isPlainObject, isUndefined, mapValues, omitBy } from 'es-toolkit';
+import {
+  getCollection,
+  toInstant,
+  validateRecord,
+  validateWithSchema,
+  type CollectionName,
+  type DraftChange,
+  type Instant,
+  type SyncedRecord,
+} from '@moonwren/core';
+import { InvalidRecordError } from '../InvalidRecordError';
+import {
+  getScope,
+  getStringField,
+  isBareTombstone,
+  overlayChange,
+  type KnownChange,
+} from '../records';
+import type { Replica } from './Replica';
+
+function omitUndefinedFields(value: unknown): unknown {
+  if (Array.isArray(value)) {
+    return value.map(omitUndefinedFields);
+  }
+  return isPlainObject(value) ? mapValues(omitBy(value, isUndefined), omitUndefinedFields) : value;
+}
+
+/** Copies into `next`, at any depth, the fields of `stored` that parsing it to `known` dropped. */
+function restoreUnknownFields(stored: unknown, known: unknown, next: unknown): unknown {
+  if (!isPlainObject(stored) || !isPlainObject(known) || !isPlainObject(next)) {
+    return isEqual(known, next) ? stored : next;
+  }
+  return {
+    ...omitBy(stored, (_, field) => field in known),
+    ...mapValues(next, (value, field) => restoreUnknownFields(stored[field], known[field], value)),
+  };
+}
+
+function normalizeRecord(
+  collection: CollectionName,
+  input: SyncedRecord,
+  previous: SyncedRecord | undefined,
+  now: Instant,
+): SyncedRecord {
+  const result = validateRecord(collection, input, now);
+  if (result.success) {
+    return result.record;
+  }
+  // A time that a faster clock wrote must not block a deletion or an edit of another field.
+  const isExempt = (path: string) =>
+    input.deleted || (previous && getStringField(previous, path) === getStringField(input, path));
+  const issues = result.issues.filter(({ code, path }) => code !== 'in_future' || !isExempt(path));
+  const parsed = validateWithSchema(getCollection(collection).schema, input);
+  if (issues.length > 0 || !parsed.success) {
+    throw new InvalidRecordError(collection, issues);
+  }
+  return parsed.record;
+}
+
+/** Validates, normalizes and stamps a draft. Throws `InvalidRecordError`. */
+export function prepareChange(replica: Replica, draft: DraftChange): KnownChange {
+  const { collection } = draft;
+  const { schema, creatorField, writer, stamp } = getCollection(collection);
+  if (writer === 'server') {
+    const message = 'only the server writes this collection';
+    throw new InvalidRecordError(collection, [{ path: '', code: 'invalid', message }]);
+  }
+  const latest = replica.getLatestVersion(collection, draft.record.id);
+  const previous = latest && !isBareTombstone(latest) ? latest : undefined;
+  const serverRecord = replica.shards.getVersion(collection, draft.record.id)?.record;
+  const input = {
+    ...draft.record,
+    ...(creatorField && {
+      [creatorField]: previous ? getStringField(previous, creatorField) : replica.userId,
+    }),
+    deleted: draft.record.deleted ?? false,
+    updatedAt: replica.createUpdatedAt(latest, serverRecord),
+  };
+  // Screens take times from the device clock, so a fast clock must not make them invalid.
+  const now = toInstant(Math.max(replica.getDeviceTimeMs(), replica.getServerTimeMs()));
+  const normalized = normalizeRecord(collection, input, previous, now);
+  if (
+    previous &&
+    getScope({ collection, record: previous }) !== getScope({ collection, record: normalized })
+  ) {
+    const message = 'a record cannot move to another baby';
+    throw new InvalidRecordError(collection, [{ path: 'babyId', code: 'invalid', message }]);
+  }
+  const stamped = stamp?.(previous, normalized) ?? normalized;
+  const record = omitUndefinedFields(
+    previous ? restoreUnknownFields(previous, schema.safeParse(previous).data, stamped) : stamped,
+  ) as SyncedRecord;
+  return { collection, record: overlayChange(previous, { collection, record }) };
+}
