@@ -84,13 +84,16 @@ export class AuthorizedClient implements ApiClient {
 
   /** Resolves with the successor of `refused`, or `undefined` if its user is no longer signed in. */
   private async renewCredentials(refused?: Credentials): Promise<Credentials | undefined> {
-    if (refused && refused === this.credentials) {
+    if (refused === undefined) {
+      return undefined;
+    }
+    if (refused === this.credentials) {
       this.activeRefresh ??= this.refreshCredentials(refused).finally(() => {
         this.activeRefresh = undefined;
       });
     }
     await this.activeRefresh;
-    return this.credentials?.userId === refused?.userId ? this.credentials : undefined;
+    return this.credentials?.userId === refused.userId ? this.credentials : undefined;
   }
 
   private async refreshCredentials(refused: Credentials): Promise<void> {

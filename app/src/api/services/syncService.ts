@@ -6,8 +6,8 @@ import {
   type TransferredChange,
 } from '@moonwren/core';
 
-/** Allows a full pull page over a slow connection. */
-const PULL_TRANSFER_TIMEOUT_MS = 30 * SECOND_MS;
+/** Covers the server's longest wait, or a full page over a slow connection. */
+const PULL_TIMEOUT_MS = 40 * SECOND_MS;
 
 export async function pushChanges(
   http: AxiosInstance,
@@ -29,7 +29,7 @@ export async function pullChanges(
 ): Promise<PullResponse> {
   const { data } = await http.get<PullResponse>('/sync/pull', {
     params: { since: cursor, wait: waitSeconds },
-    timeout: (waitSeconds ?? 0) * SECOND_MS + PULL_TRANSFER_TIMEOUT_MS,
+    timeout: PULL_TIMEOUT_MS,
     signal,
   });
   if (typeof data.cursor !== 'string') {

@@ -147,7 +147,8 @@ export class DeviceSyncEngine implements SyncEngine {
       this.isPushScheduled = false;
       clearTimeout(this.pushRetryTimer);
       try {
-        if (await pushOutbox(this.replica, this.http, signal)) {
+        const isRetry = this.pushFailureCount > 0;
+        if (await pushOutbox(this.replica, this.http, { isRetry, signal })) {
           this.reportConnection('online', signal);
         }
         this.pushFailureCount = 0;

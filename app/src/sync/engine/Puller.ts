@@ -8,6 +8,8 @@ import type { ServerVersion } from '../storage/ShardStore';
 import { applyPullPage } from './applyPull';
 import { resendVersions, startResync } from './resend';
 
+const UNUSABLE_CURSOR_CODES = ['resync_required', 'invalid_request'];
+
 interface PullerOptions {
   replica: Replica;
   http: AxiosInstance;
@@ -31,7 +33,7 @@ export class Puller {
     try {
       await this.pullPages(shouldWait, signal);
     } catch (error) {
-      if (getApiFailure(error).code !== 'resync_required') {
+      if (!UNUSABLE_CURSOR_CODES.includes(getApiFailure(error).code)) {
         throw error;
       }
       await waitForHistory();

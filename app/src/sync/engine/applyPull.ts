@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import {
   FUTURE_TOLERANCE_MS,
+  getCollection,
   getElapsedMs,
   validateRecord,
   type BabyAccess,
@@ -10,14 +11,16 @@ import {
 } from '@moonwren/core';
 import { visitInSlices } from '../concurrency';
 import type { Replica } from '../database/Replica';
-import { getScope, getStringField } from '../records';
+import { getScope, getStringField, isKnownChange } from '../records';
 import type { OutboxEntry } from '../storage/Outbox';
 
 /** Stores a version that the server reported, unless a push reply already brought a newer one. */
 export function applyServerChange(replica: Replica, change: TransferredChange): void {
   const { collection, record } = change;
   const stored = replica.shards.getVersion(collection, record.id);
-  const isStale = stored !== undefined && record.updatedAt < stored.record.updatedAt;
+  const isServerWritten =
+    isKnownChange(change) && getCollection(change.collection).writer === 'server';
+  const isStale = stored && !isServerWritten && record.updatedAt < stored.record.updatedAt;
   if (!isStale && !(stored?.isConfirmed && isEqual(stored.record, record))) {
     replica.shards.putVersion({ collection, record, isConfirmed: true });
     replica.refreshRecord(change);
@@ -33,14 +36,20 @@ function createRemovalNotices(replica: Replica, accessList: BabyAccess[]) {
   });
 }
 
+/** True if the owner undid the baby's deletion after the server acknowledged it. */
+function hasUnsentUndo({ outbox, shards }: Replica, babyId: string): boolean {
+  const isDeletedOnServer = shards.getVersion('babies', babyId)?.record.deleted === true;
+  return isDeletedOnServer && outbox.getEntry('babies', babyId)?.record.deleted === false;
+}
+
 function applyBabyAccess(replica: Replica, accessList: BabyAccess[]): void {
   const notices = createRemovalNotices(replica, accessList);
   const babyAccess: Replica['state']['babyAccess'] = {};
   for (const { babyId, status } of accessList) {
-    if (status === 'removed') {
-      replica.purgeBaby(babyId);
-    } else {
+    if (status !== 'removed') {
       babyAccess[babyId] = status;
+    } else if (!hasUnsentUndo(replica, babyId)) {
+      replica.purgeBaby(babyId);
     }
   }
   const earlierNotices = replica.state.removedBabies.filter(({ babyId }) => !babyAccess[babyId]);

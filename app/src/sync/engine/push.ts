@@ -1,5 +1,11 @@
 import { HttpStatusCode, type AxiosInstance } from 'axios';
-import { PUSH_MAX_BYTES, PUSH_MAX_CHANGES, type ApiError, type PushResult } from '@moonwren/core';
+import {
+  getCollection,
+  PUSH_MAX_BYTES,
+  PUSH_MAX_CHANGES,
+  type ApiError,
+  type PushResult,
+} from '@moonwren/core';
 import { isEqual, partition } from 'es-toolkit';
 import { getApiFailure } from '@api/errors';
 import { pushChanges } from '@api/services/syncService';
@@ -9,6 +15,8 @@ import type { OutboxEntry } from '../storage/Outbox';
 
 /** A UTF-16 code unit takes up to 3 bytes in UTF-8; the remainder covers the envelope. */
 const BATCH_MAX_LENGTH = PUSH_MAX_BYTES / 4;
+/** A retry starts small and doubles, so a slow connection that timed out still makes progress. */
+const RETRY_BATCH_SIZE = 25;
 
 /** A change is held while its baby is paused or not yet on the server. */
 function isSendable({ outbox, shards, state }: Replica, entry: OutboxEntry): boolean {
@@ -59,9 +67,11 @@ function rejectEntry(replica: Replica, entry: OutboxEntry, { code, message }: Ap
   if (code === 'sharing_paused') {
     replica.updateState({ babyAccess: { ...state.babyAccess, [scope]: 'paused' } });
   } else if (code === 'clock_skew' && updatedAt < record.updatedAt) {
-    outbox.putEntry({ ...entry, record: { ...record, updatedAt } });
-  } else if (code === 'forbidden' && shards.getVersion('babies', scope)?.record.deleted) {
-    outbox.removeEntry(entry);
+    const restamped = { ...record, updatedAt };
+    outbox.putEntry({
+      ...entry,
+      record: getCollection(collection).stamp?.(record, restamped) ?? restamped,
+    });
   } else {
     outbox.putEntry({ ...entry, error: { code, message } });
   }
@@ -101,9 +111,9 @@ async function pushEntries(
 export async function pushOutbox(
   replica: Replica,
   http: AxiosInstance,
-  signal: AbortSignal,
+  { isRetry, signal }: { isRetry: boolean; signal: AbortSignal },
 ): Promise<boolean> {
-  let maxCount = PUSH_MAX_CHANGES;
+  let maxCount = isRetry ? RETRY_BATCH_SIZE : PUSH_MAX_CHANGES;
   for (let hasSent = false; ; hasSent = true) {
     const entries = selectEntries(replica, maxCount);
     const [firstEntry] = entries;
@@ -112,6 +122,7 @@ export async function pushOutbox(
     }
     try {
       await pushEntries(replica, http, entries, signal);
+      maxCount = Math.min(2 * maxCount, PUSH_MAX_CHANGES);
     } catch (error) {
       const { status, code } = getApiFailure(error);
       if (status !== HttpStatusCode.PayloadTooLarge) {

@@ -175,15 +175,13 @@ export class Outbox {
     // Older parts go first, so an interruption never leaves a change without the one that replaced it.
     const parts = [...this.dirtyParts].sort((left, right) => left.sequence - right.sequence);
     this.dirtyParts.clear();
-    const [emptyParts, filledParts] = partition(parts, ({ entries }) => entries.size === 0);
-    const values = filledParts.map(({ key, entries }) => [key, serializeChanges([...entries])]);
+    const writes = parts.map(({ key, entries }) => ({ key, entries: [...entries] }));
     try {
       await writePrerequisite();
-      if (values.length > 0) {
-        await this.storage.setMany(Object.fromEntries(values));
-      }
-      if (emptyParts.length > 0) {
-        await this.storage.removeMany(emptyParts.map(({ key }) => key));
+      for (const { key, entries } of writes) {
+        await (entries.length > 0
+          ? this.storage.setMany({ [key]: serializeChanges(entries) })
+          : this.storage.removeMany([key]));
       }
     } catch (error) {
       parts.forEach((part) => this.dirtyParts.add(part));
