@@ -1,0 +1,44 @@
+import { createRecordId, toInstant, type User } from '@moonwren/core';
+import { eq } from 'drizzle-orm';
+import { publishEntitlementExpiry } from '../billing/entitlements';
+import type { Orm, Transaction } from '../database/database';
+import { accounts } from '../database/tables';
+import { writeRecords } from '../scopes/records';
+import { insertScope, lockUserScope } from '../scopes/scopes';
+import { getUserRecord } from './userRecord';
+
+/** Earlier than any device's clock, so that the first pushed settings replace the defaults. */
+const DEFAULTS_UPDATED_AT = toInstant(0);
+
+export async function findAccountId(orm: Orm, email: string): Promise<string | undefined> {
+  const [account] = await orm.select().from(accounts).where(eq(accounts.email, email));
+  return account?.id;
+}
+
+async function createAccount(transaction: Transaction, email: string): Promise<User> {
+  const account = { id: createRecordId(), email, createdAt: transaction.now };
+  await transaction.orm.insert(accounts).values(account);
+  await insertScope(transaction, { id: account.id, type: 'user', ownerId: account.id });
+  const record: User = {
+    ...account,
+    premium: false,
+    units: 'metric',
+    nightMode: 'auto',
+    updatedAt: DEFAULTS_UPDATED_AT,
+    deleted: false,
+  };
+  await writeRecords(await lockUserScope(transaction, account.id), [
+    { collection: 'users', record },
+  ]);
+  return record;
+}
+
+/** `email` must already be normalized by `emailSchema`. */
+export async function findOrCreateAccount(transaction: Transaction, email: string): Promise<User> {
+  const userId = await findAccountId(transaction.orm, email);
+  if (userId === undefined) {
+    return createAccount(transaction, email);
+  }
+  await publishEntitlementExpiry(transaction, userId);
+  return getUserRecord(transaction.orm, userId);
+}
