@@ -1,4 +1,4 @@
-import axios, { HttpStatusCode, isAxiosError, type AxiosInstance } from 'axios';
+import axios, { HttpStatusCode, type AxiosInstance, type InternalAxiosRequestConfig } from 'axios';
 import { noop } from 'es-toolkit';
 import { SECOND_MS } from '@moonwren/core';
 import type { Credentials, CredentialStore } from '@platform/types';
@@ -10,8 +10,10 @@ import { refreshTokens } from './services/authService';
 /** Longer than the server's 10 s limit on sending a sign-in code. */
 const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
 
-function formatAuthorization({ accessToken }: Credentials): string {
-  return `Bearer ${accessToken}`;
+const sendWithDefaultAdapter = axios.getAdapter(axios.defaults.adapter);
+
+function createAuthorizationHeaders(credentials?: Credentials): Record<string, string> {
+  return credentials ? { Authorization: `Bearer ${credentials.accessToken}` } : {};
 }
 
 /** Owns the signed-in user's tokens: it attaches, refreshes and stores them. */
@@ -31,36 +33,18 @@ export class AuthorizedClient implements ApiClient {
       baseURL: apiUrl,
       allowAbsoluteUrls: false,
       timeout: DEFAULT_TIMEOUT_MS,
-    });
-    const sentCredentials = new WeakMap<object, Credentials>();
-    this.http.interceptors.request.use((config) => {
-      if (this.credentials && !config.url?.startsWith('/auth/')) {
-        config.headers.Authorization = formatAuthorization(this.credentials);
-        sentCredentials.set(config, this.credentials);
-      }
-      return config;
-    });
-    this.http.interceptors.response.use(undefined, async (error: unknown) => {
-      if (isAxiosError(error) && error.config && error.status === HttpStatusCode.Unauthorized) {
-        const renewed = await this.renewCredentials(sentCredentials.get(error.config));
-        if (renewed) {
-          error.config.headers.Authorization = formatAuthorization(renewed);
-          // The default instance has no interceptors, so a request is repeated at most once.
-          return axios.request(error.config);
-        }
-      }
-      throw error;
+      adapter: (config) => this.sendHttpRequest(config),
     });
   }
 
   sendAuthorized: ApiClient['sendAuthorized'] = async (sendRequest) => {
     const sent = this.credentials;
-    const response = await sendRequest(sent ? { Authorization: formatAuthorization(sent) } : {});
+    const response = await sendRequest(createAuthorizationHeaders(sent));
     if (response.status !== HttpStatusCode.Unauthorized) {
       return response;
     }
     const renewed = await this.renewCredentials(sent);
-    return renewed ? sendRequest({ Authorization: formatAuthorization(renewed) }) : response;
+    return renewed ? sendRequest(createAuthorizationHeaders(renewed)) : response;
   };
 
   getCredentials(): Credentials | undefined {
@@ -80,6 +64,25 @@ export class AuthorizedClient implements ApiClient {
   clearCredentials(): Promise<void> {
     this.credentials = undefined;
     return this.enqueueStoreWrite(() => this.credentialStore.clear());
+  }
+
+  private async sendHttpRequest(config: InternalAxiosRequestConfig) {
+    const sendRequest = (credentials?: Credentials) =>
+      sendWithDefaultAdapter({
+        ...config,
+        headers: config.headers.concat(createAuthorizationHeaders(credentials)),
+      });
+    const sent = config.url?.startsWith('/auth/') ? undefined : this.credentials;
+    try {
+      return await sendRequest(sent);
+    } catch (error) {
+      const isRefused = getApiFailure(error).status === HttpStatusCode.Unauthorized;
+      const renewed = isRefused && (await this.renewCredentials(sent));
+      if (!renewed) {
+        throw error;
+      }
+      return sendRequest(renewed);
+    }
   }
 
   /** Resolves with the successor of `refused`, or `undefined` if its user is no longer signed in. */

@@ -1,30 +1,22 @@
 import type { AxiosInstance } from 'axios';
-import { delay, isEqual, noop, random } from 'es-toolkit';
+import { delay, isEqual, noop } from 'es-toolkit';
 import { SECOND_MS, toInstant } from '@moonwren/core';
 import type { Connectivity, Unsubscribe } from '@platform/types';
 import { createSerialQueue, Emitter } from '../concurrency';
 import type { Replica } from '../database/Replica';
 import type { LocalDatabase, SyncEngine, SyncStatus } from '../types';
+import { getRetryDelayMs } from './backoff';
 import { Puller } from './Puller';
-import { pushOutbox } from './push';
+import { Pusher } from './Pusher';
 
-const RETRY_BASE_DELAY_MS = 500;
-const RETRY_MAX_DELAY_MS = 30 * SECOND_MS;
-/** After these, a push in the background waits for a save, a reconnect or the foreground. */
-const BACKGROUND_RETRY_COUNT = 3;
 /** Limits the request rate if a server or proxy answers a waiting pull at once with nothing new. */
 const EMPTY_POLL_MIN_INTERVAL_MS = SECOND_MS;
-
-function getRetryDelayMs(failureCount: number): number {
-  const maxDelayMs = Math.min(RETRY_BASE_DELAY_MS * 2 ** (failureCount - 1), RETRY_MAX_DELAY_MS);
-  return random(maxDelayMs / 2, maxDelayMs);
-}
 
 /** Decides when to push and pull. The two run independently, so a waiting pull delays no push. */
 export class DeviceSyncEngine implements SyncEngine {
   private readonly statusChanges = new Emitter();
-  private readonly enqueuePush = createSerialQueue();
   private readonly enqueuePull = createSerialQueue();
+  private readonly pusher: Pusher;
   private readonly puller: Puller;
   private status: SyncStatus = { connection: 'connecting' };
   private subscriptions: Unsubscribe[] = [];
@@ -32,9 +24,6 @@ export class DeviceSyncEngine implements SyncEngine {
   private isConnected?: boolean;
   private isForeground = false;
   private manualPullCount = 0;
-  private pushFailureCount = 0;
-  private isPushScheduled = false;
-  private pushRetryTimer?: ReturnType<typeof setTimeout>;
   /** Aborts pushes and manual pulls when the connection is lost. */
   private connectionController = new AbortController();
   private pollController?: AbortController;
@@ -42,13 +31,20 @@ export class DeviceSyncEngine implements SyncEngine {
   constructor(
     private readonly replica: Replica,
     private readonly database: LocalDatabase,
-    private readonly http: AxiosInstance,
+    http: AxiosInstance,
   ) {
+    this.pusher = new Pusher({
+      replica,
+      http,
+      getSignal: () => this.connectionController.signal,
+      isForeground: () => this.isForeground,
+      onOutcome: (connection, signal) => this.reportConnection(connection, signal),
+    });
     this.puller = new Puller({
       replica,
       http,
       waitForHistory: () => database.waitForHistory(),
-      pushOutbox: () => this.runPush(),
+      pushOutbox: () => this.pusher.pushOutbox(),
       onProgress: (downloadedCount) => this.updateStatus({ downloadedCount }),
     });
   }
@@ -58,13 +54,17 @@ export class DeviceSyncEngine implements SyncEngine {
   subscribe = this.statusChanges.subscribe;
 
   syncNow = async () => {
-    // A failed push does not prevent the pull. The pull can release held changes for a second push.
-    const outcomes = [
-      ...(await Promise.allSettled([this.runPush()])),
-      ...(await Promise.allSettled([this.runManualPull().then(() => this.runPush())])),
-    ];
-    await this.replica.flushChanges();
-    return outcomes.every(({ status }) => status === 'fulfilled');
+    // A failed push does not prevent the pull, which can also release held changes.
+    await this.pusher.pushOutbox().catch(noop);
+    try {
+      await this.runManualPull();
+      await this.pusher.pushOutbox();
+      return true;
+    } catch {
+      return false;
+    } finally {
+      await this.replica.flushChanges();
+    }
   };
 
   start(connectivity: Connectivity): void {
@@ -88,7 +88,7 @@ export class DeviceSyncEngine implements SyncEngine {
   async stop(): Promise<void> {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.setConnected(false);
-    await Promise.all([this.enqueuePull(noop), this.enqueuePush(noop)]);
+    await Promise.all([this.enqueuePull(noop), this.pusher.waitUntilIdle()]);
   }
 
   setForeground(isForeground: boolean): void {
@@ -114,8 +114,7 @@ export class DeviceSyncEngine implements SyncEngine {
   }
 
   private restartSync(): void {
-    clearTimeout(this.pushRetryTimer);
-    this.pushFailureCount = 0;
+    this.pusher.resetBackoff();
     this.schedulePush();
     this.restartPolling();
   }
@@ -135,34 +134,9 @@ export class DeviceSyncEngine implements SyncEngine {
   }
 
   private schedulePush(): void {
-    if (this.isConnected && !this.isPushScheduled && this.database.getStatus().pendingCount > 0) {
-      this.isPushScheduled = true;
-      this.runPush().catch(noop);
+    if (this.isConnected && this.database.getStatus().pendingCount > 0) {
+      this.pusher.schedulePush();
     }
-  }
-
-  private runPush(): Promise<void> {
-    return this.enqueuePush(async () => {
-      const { signal } = this.connectionController;
-      this.isPushScheduled = false;
-      clearTimeout(this.pushRetryTimer);
-      try {
-        const isRetry = this.pushFailureCount > 0;
-        if (await pushOutbox(this.replica, this.http, { isRetry, signal })) {
-          this.reportConnection('online', signal);
-        }
-        this.pushFailureCount = 0;
-      } catch (error) {
-        this.reportConnection('unreachable', signal);
-        this.pushFailureCount += 1;
-        const mayRetry = this.isForeground || this.pushFailureCount <= BACKGROUND_RETRY_COUNT;
-        if (mayRetry && !signal.aborted) {
-          const delayMs = getRetryDelayMs(this.pushFailureCount);
-          this.pushRetryTimer = setTimeout(() => this.schedulePush(), delayMs);
-        }
-        throw error;
-      }
-    });
   }
 
   private runPull(shouldWait: boolean, signal: AbortSignal): Promise<void> {

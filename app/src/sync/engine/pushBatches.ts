@@ -108,7 +108,7 @@ async function pushEntries(
 }
 
 /** Sends batches until nothing is sendable. Resolves with true if it made a request. */
-export async function pushOutbox(
+export async function pushBatches(
   replica: Replica,
   http: AxiosInstance,
   { isRetry, signal }: { isRetry: boolean; signal: AbortSignal },
