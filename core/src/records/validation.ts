@@ -1,8 +1,7 @@
 import type { z } from 'zod';
-import { HOUR_MS, MINUTE_MS, type Instant } from '../time';
+import { FUTURE_TOLERANCE_MS, HOUR_MS, type Instant } from '../time';
 import { getCollection, type CollectionName, type RecordOf } from './collections';
 
-export const FUTURE_TOLERANCE_MS = 10 * MINUTE_MS;
 /** A date has no time zone, so it is in the future only once it is so at UTC+14. */
 const FUTURE_DATE_TOLERANCE_MS = 14 * HOUR_MS;
 

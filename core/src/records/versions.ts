@@ -1,3 +1,4 @@
+import { isEqual, omit, pick } from 'es-toolkit';
 import { toInstant, type Instant } from '../time';
 import type { SyncedRecord } from './definition';
 
@@ -12,4 +13,15 @@ export function pickLaterVersion<Document extends SyncedRecord>(
 /** Returns an `updatedAt` 1 ms later than that of every record in `versions`. */
 export function getNextUpdatedAt(...versions: SyncedRecord[]): Instant {
   return toInstant(Math.max(...versions.map(({ updatedAt }) => Date.parse(updatedAt))) + 1);
+}
+
+/** Applies the fields that differ between `opened` and `edited` to `current`, which may have synced since. */
+export function applyEditedFields<Document extends object>(
+  opened: Document,
+  edited: Document,
+  current: Document,
+): Document {
+  const fields = Object.keys({ ...opened, ...edited }) as (keyof Document)[];
+  const editedFields = fields.filter((field) => !isEqual(opened[field], edited[field]));
+  return { ...omit(current, editedFields), ...pick(edited, editedFields) } as Document;
 }

@@ -1,2 +1,4 @@
 export * from './night';
 export * from './time';
+export * from './pickedTime';
+export * from './months';

@@ -10,6 +10,9 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** How far ahead of the clock a logged time or an `updatedAt` may be. */
+export const FUTURE_TOLERANCE_MS = 10 * MINUTE_MS;
+
 const DATE_FORMAT = 'YYYY-MM-DD';
 
 export function toInstant(epochMs: number): Instant {
@@ -56,4 +59,9 @@ export function toLocalInstant(date: CalendarDate, clockTime = '00:00'): Instant
 /** Returns the local midnights around `date`: 23 or 25 hours apart on a clock change. */
 export function getDayBounds(date: CalendarDate): { dayStart: Instant; dayEnd: Instant } {
   return { dayStart: toLocalInstant(date), dayEnd: toLocalInstant(addDays(date, 1)) };
+}
+
+/** Returns the local `HH:mm` clock time of `instant`. */
+export function toClockTime(instant: Instant): string {
+  return moment(new Date(instant)).format('HH:mm');
 }
