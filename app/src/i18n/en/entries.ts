@@ -1,0 +1,20 @@
+export default {
+  entry: 'Entry',
+  category: {
+    feed: 'Feed',
+    sleep: 'Sleep',
+    diaper: 'Diaper',
+    growth: 'Growth',
+    pump: 'Pump',
+    health: 'Health',
+  },
+  time: 'When',
+  start: 'Start',
+  end: 'End',
+  baby: 'Baby',
+  saved: '{{entry}} saved',
+  savedForBaby: '{{entry}} saved for {{name}}',
+  deleted: '{{entry}} deleted',
+  deletedForBaby: '{{entry}} deleted for {{name}}',
+  missing: { title: 'This entry is gone', message: 'It was deleted, perhaps on another device.' },
+};
