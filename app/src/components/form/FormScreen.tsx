@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import Trash from 'lucide-react-native/icons/trash';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Column, Row, Screen, Typography, type ScreenProps } from '@components/ui';
+import type { Accent } from '@theme/palette';
+import { useDiscardGuard } from './useDiscardGuard';
+
+export interface FormScreenProps<Values extends FieldValues, Output> extends Omit<
+  ScreenProps,
+  'footer' | 'scrollable'
+> {
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Resolves with false to keep the form open with its input. */
+  onSubmit(output: Output): Promise<boolean>;
+  /** Adds a Delete button. Resolves with false to keep the form open. */
+  onDelete?(): Promise<boolean>;
+  /** Leaves the screen after a successful submit. Default: go back. */
+  onSubmitted?(output: Output): void;
+  submitLabel?: string;
+  accent?: Accent;
+}
+
+/** A screen of fields, with Save above the keyboard and a question before input is discarded. */
+export function FormScreen<Values extends FieldValues, Output>({
+  form,
+  onSubmit,
+  onDelete,
+  onSubmitted,
+  submitLabel,
+  accent,
+  children,
+  ...screenProps
+}: FormScreenProps<Values, Output>) {
+  const { t } = useTranslation(['common', 'form']);
+  const navigation = useNavigation();
+  const { dirtyFields, errors } = useFormState({ control: form.control });
+  const releaseGuard = useDiscardGuard(Object.keys(dirtyFields).length > 0);
+
+  function leaveIf(isDone: boolean, leaveScreen: () => void = navigation.goBack) {
+    if (isDone) {
+      releaseGuard();
+      leaveScreen();
+    }
+  }
+
+  const submitForm = form.handleSubmit(async (output) =>
+    leaveIf(await onSubmit(output), onSubmitted && (() => onSubmitted(output))),
+  );
+
+  const footer = (
+    <>
+      {Object.keys(errors).length > 0 && (
+        <Typography variant="small" tone="danger" align="center">
+          {t('form:hasErrors')}
+        </Typography>
+      )}
+      <Row>
+        {onDelete && (
+          <ActionButton
+            main
+            emphasis="tinted"
+            accent="danger"
+            icon={Trash}
+            label={t('delete')}
+            onPress={async () => leaveIf(await onDelete())}
+          />
+        )}
+        <ActionButton
+          main
+          fill
+          accent={accent}
+          icon={submitLabel === undefined ? Check : undefined}
+          label={submitLabel ?? t('save')}
+          onPress={submitForm}
+        />
+      </Row>
+    </>
+  );
+  return (
+    <Screen {...screenProps} footer={footer}>
+      <Column gap="gutter">{children}</Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+export { BabyWeightField } from './BabyWeightField';
+export { ChipField, SegmentedField } from './ChoiceField';
+export { FormScreen, type FormScreenProps } from './FormScreen';
+export { InstantInput } from './InstantInput';
+export { NumberField, QuantityField } from './NumberField';
+export { ClockTimeButton, DateButton } from './PickerButtons';
+export { NoteField, TextField } from './TextField';
+export { ClockTimeField, DateField, InstantField } from './TimeFields';
+export { useDiscardGuard } from './useDiscardGuard';
+export { useField, type FieldProps } from './useField';
+export { useRecordForm, useValidatedForm, validateDraft } from './useValidatedForm';

@@ -1,0 +1,10 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+export const useIsMotionReduced = create<boolean>((setIsMotionReduced) => {
+  void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+  AccessibilityInfo.addEventListener('reduceMotionChanged', (isEnabled) =>
+    setIsMotionReduced(isEnabled),
+  );
+  return false;
+});

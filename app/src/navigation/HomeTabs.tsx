@@ -1,0 +1,53 @@
+import type { Mode } from '@moonwren/core';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
+import { useUserSetting } from '@hooks/useUserSetting';
+import { BabyTodayScreen } from '@screens/babyCare/BabyTodayScreen';
+import { BabyInsightsScreen } from '@screens/babyInsights/BabyInsightsScreen';
+import { CycleCalendarScreen } from '@screens/cycle/CycleCalendarScreen';
+import { CycleInsightsScreen } from '@screens/cycle/CycleInsightsScreen';
+import { CycleTodayScreen } from '@screens/cycle/CycleTodayScreen';
+import { MoreScreen } from '@screens/more/MoreScreen';
+import { ChooseModeScreen } from '@screens/onboarding/ChooseModeScreen';
+import { PregnancyCalendarScreen } from '@screens/pregnancy/PregnancyCalendarScreen';
+import { PregnancyTodayScreen } from '@screens/pregnancy/PregnancyTodayScreen';
+import { PregnancyInsightsScreen } from '@screens/symptoms/PregnancyInsightsScreen';
+import { TimelineScreen } from '@screens/timeline/TimelineScreen';
+import { TabBar } from './TabBar';
+import type { TabParams } from './types';
+import { useInviteRedirect } from './useInviteRedirect';
+import { useNotificationPresses } from './useNotificationPresses';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const SCREENS_BY_MODE: Record<Mode, Record<'Today' | 'Calendar' | 'Insights', ComponentType>> = {
+  cycle: { Today: CycleTodayScreen, Calendar: CycleCalendarScreen, Insights: CycleInsightsScreen },
+  pregnant: {
+    Today: PregnancyTodayScreen,
+    Calendar: PregnancyCalendarScreen,
+    Insights: PregnancyInsightsScreen,
+  },
+  baby: { Today: BabyTodayScreen, Calendar: TimelineScreen, Insights: BabyInsightsScreen },
+};
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}
+
+export function HomeRoute() {
+  const mode = useUserSetting('mode');
+  useInviteRedirect();
+  useNotificationPresses();
+  if (mode === undefined) {
+    return <ChooseModeScreen />;
+  }
+  const screens = SCREENS_BY_MODE[mode];
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Today" component={screens.Today} />
+      <Tabs.Screen name="Calendar" component={screens.Calendar} />
+      <Tabs.Screen name="Insights" component={screens.Insights} />
+      <Tabs.Screen name="More" component={MoreScreen} />
+    </Tabs.Navigator>
+  );
+}

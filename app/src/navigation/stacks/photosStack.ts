@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeTable';
+
+export type PhotosParams = Record<never, never>;
+
+export const photosRoutes: RouteTable<PhotosParams> = {};

@@ -1,0 +1,13 @@
+import { ExportScreen } from '@screens/export/ExportScreen';
+import { ImportScreen } from '@screens/import/ImportScreen';
+import type { RouteTable } from '../routeTable';
+
+export type TransferParams = {
+  Export: undefined;
+  Import: undefined;
+};
+
+export const transferRoutes: RouteTable<TransferParams> = {
+  Export: { component: ExportScreen },
+  Import: { component: ImportScreen },
+};

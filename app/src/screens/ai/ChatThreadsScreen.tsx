@@ -1,0 +1,3 @@
+export function ChatThreadsScreen() {
+  return null;
+}

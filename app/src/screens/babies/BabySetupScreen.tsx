@@ -1,0 +1,3 @@
+export function BabySetupScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BabyLogSheet(_props: { onClose(): void }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CycleInsightsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CycleSetupScreen() {
+  return null;
+}

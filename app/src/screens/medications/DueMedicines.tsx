@@ -1,0 +1,3 @@
+export function DueMedicines() {
+  return null;
+}

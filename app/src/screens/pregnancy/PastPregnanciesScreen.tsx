@@ -1,0 +1,3 @@
+export function PastPregnanciesScreen() {
+  return null;
+}

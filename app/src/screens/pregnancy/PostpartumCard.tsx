@@ -1,0 +1,3 @@
+export function PostpartumCard() {
+  return null;
+}

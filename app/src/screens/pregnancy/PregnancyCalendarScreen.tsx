@@ -1,0 +1,3 @@
+export function PregnancyCalendarScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PregnancySetupScreen() {
+  return null;
+}

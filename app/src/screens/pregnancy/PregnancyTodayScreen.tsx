@@ -1,0 +1,3 @@
+export function PregnancyTodayScreen() {
+  return null;
+}

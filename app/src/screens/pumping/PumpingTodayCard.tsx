@@ -1,0 +1,3 @@
+export function PumpingTodayCard() {
+  return null;
+}

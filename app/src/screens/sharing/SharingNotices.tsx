@@ -1,0 +1,3 @@
+export function SharingNotices() {
+  return null;
+}

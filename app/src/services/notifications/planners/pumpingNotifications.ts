@@ -1,0 +1,3 @@
+import type { NotificationPlanner } from '../types';
+
+export const planPumpingNotifications: NotificationPlanner = () => [];
