@@ -10,5 +10,8 @@ const alias = Object.fromEntries(
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['@babel/plugin-transform-export-namespace-from', ['module-resolver', { alias }]],
+  plugins: [
+    '@babel/plugin-transform-export-namespace-from',
+    ['module-resolver', { alias, extensions: ['.ts', '.tsx', '.json'] }],
+  ],
 };
