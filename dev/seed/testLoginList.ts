@@ -1,5 +1,5 @@
 export const TEST_LOGINS = [
-  { name: 'baby', description: 'Three months of baby care, with premium' },
+  { name: 'baby', description: 'Three months of care, premium' },
   { name: 'partner', description: 'A caregiver of the same baby' },
   { name: 'pregnant', description: 'A pregnancy in progress' },
   { name: 'cycle', description: 'Cycle tracking' },

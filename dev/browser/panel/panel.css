@@ -50,6 +50,7 @@ button:disabled {
 }
 
 select {
+  width: 160px;
   padding: 6px 8px;
   border-radius: 8px;
   background: var(--fill);

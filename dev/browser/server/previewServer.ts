@@ -1,4 +1,5 @@
 import { Agent } from 'node:http';
+import path from 'node:path';
 import {
   build,
   createServer,
@@ -11,7 +12,7 @@ import {
 } from 'vite';
 import { API_PATH } from '../protocol';
 import { createOfflineSwitch } from './offlineSwitch';
-import { viteConfig } from './viteConfig';
+import { BUILD_DIRECTORY, viteConfig } from './viteConfig';
 
 /** Below the 5 s after which a Node server closes an idle connection by default. */
 const IDLE_SOCKET_TIMEOUT_MS = 4000;
@@ -49,6 +50,8 @@ function createServerConfig({ apiUrl, port = 0, middlewares = [] }: PreviewOptio
   }
   return {
     ...viteConfig,
+    // A test's server must not replace the dependency cache of a running preview.
+    cacheDir: path.join(BUILD_DIRECTORY, `vite-cache-${port}`),
     server: serverOptions,
     preview: serverOptions,
     plugins: [

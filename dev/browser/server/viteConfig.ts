@@ -22,7 +22,6 @@ export const viteConfig: InlineConfig = {
   configFile: false,
   envDir: false,
   root: BROWSER_DIRECTORY,
-  cacheDir: path.join(BUILD_DIRECTORY, 'vite-cache'),
   appType: 'mpa',
   logLevel: 'warn',
   clearScreen: false,
