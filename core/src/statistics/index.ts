@@ -1,1 +1,4 @@
-export {};
+export * from './dayPattern';
+export * from './daySummary';
+export * from './sleepStatistics';
+export * from './trends';

@@ -1,1 +1,1 @@
-export default {};
+export default { range: 'Time range' };

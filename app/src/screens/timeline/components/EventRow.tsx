@@ -1,0 +1,39 @@
+import type { BabyEvent } from '@moonwren/core';
+import { memo } from 'react';
+import { ListRow, Typography } from '@components/ui';
+import { useAuthorLabel } from '@hooks/useAuthorLabel';
+import { useUnits } from '@hooks/useUser';
+import { formatClockTime } from '@i18n/formatTime';
+import { joinDetails } from '@i18n/joinDetails';
+import { openEntry } from '@navigation/rootNavigation';
+import { getEventPresentation } from '@screens/entries/presentations';
+
+const NOTE_LINE_COUNT = 2;
+
+interface EventRowProps {
+  event: BabyEvent;
+  /** Default: the clock time of the event's start. */
+  timeLabel?: string;
+}
+
+/** Any baby event with its author and note. A tap opens its form. */
+export const EventRow = memo(function EventRowView({ event, timeLabel }: EventRowProps) {
+  const units = useUnits();
+  const getAuthorLabel = useAuthorLabel();
+  const presentation = getEventPresentation(event.type);
+  return (
+    <ListRow
+      icon={presentation.icon}
+      accent={presentation.category}
+      title={presentation.getTitle(event, units)}
+      summary={joinDetails(presentation.getSummary(event, units), getAuthorLabel(event))}
+      value={timeLabel ?? formatClockTime(event.start)}
+      onPress={() => openEntry(event.id)}>
+      {event.note ? (
+        <Typography variant="detail" numberOfLines={NOTE_LINE_COUNT}>
+          {event.note}
+        </Typography>
+      ) : null}
+    </ListRow>
+  );
+});
