@@ -1,2 +1,4 @@
+export * from './babyDetails';
 export * from './events';
 export * from './schemas';
+export * from './twins';

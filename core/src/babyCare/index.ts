@@ -1,1 +1,4 @@
+export * from './breastFeeds';
+export * from './napPrediction';
+export * from './newborn';
 export * from './schemas';

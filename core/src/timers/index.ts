@@ -1,1 +1,3 @@
+export * from './durations';
 export * from './schemas';
+export * from './transitions';
