@@ -1,0 +1,5 @@
+import type { Pregnancy } from '@moonwren/core';
+
+export function SleepTrendPanel(_props: { pregnancy: Pregnancy }) {
+  return null;
+}
