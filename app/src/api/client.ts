@@ -23,6 +23,7 @@ export class AuthorizedClient implements ApiClient {
   readonly expiry = new Emitter();
   private credentials?: Credentials;
   private activeRefresh?: Promise<void>;
+  private refreshController?: AbortController;
   private readonly enqueueStoreWrite = createSerialQueue();
 
   constructor(
@@ -66,6 +67,11 @@ export class AuthorizedClient implements ApiClient {
     return this.enqueueStoreWrite(() => this.credentialStore.clear());
   }
 
+  /** Fails the requests that wait for a refresh. The current refresh token stays valid. */
+  cancelRefresh(): void {
+    this.refreshController?.abort();
+  }
+
   private async sendHttpRequest(config: InternalAxiosRequestConfig) {
     const sendRequest = (credentials?: Credentials) =>
       sendWithDefaultAdapter({
@@ -100,8 +106,14 @@ export class AuthorizedClient implements ApiClient {
   }
 
   private async refreshCredentials(refused: Credentials): Promise<void> {
+    this.refreshController = new AbortController();
+    const { signal } = this.refreshController;
     try {
-      const { accessToken, refreshToken } = await refreshTokens(this.http, refused.refreshToken);
+      const { accessToken, refreshToken } = await refreshTokens(
+        this.http,
+        refused.refreshToken,
+        signal,
+      );
       if (refused === this.credentials && refreshToken) {
         // If this write fails, the stored refresh token stays valid until the next refresh.
         await this.saveCredentials({ ...refused, accessToken, refreshToken }).catch(noop);

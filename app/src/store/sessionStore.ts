@@ -58,6 +58,7 @@ export function createSessionStore(
   }
 
   async function closeSession(): Promise<void> {
+    client.cancelRefresh();
     await session?.close();
     session = undefined;
   }

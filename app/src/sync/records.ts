@@ -2,6 +2,7 @@ import {
   getCollection,
   getRecordBabyId,
   isCollectionName,
+  isTombstone,
   pickLaterVersion,
   type CollectionName,
   type TransferredChange,
@@ -38,17 +39,10 @@ export function isRunning({ collection, record }: KnownChange): boolean {
   return !record.deleted && getCollection(collection).getRunningKey?.(record) !== undefined;
 }
 
-const TOMBSTONE_FIELDS = ['id', 'babyId', 'updatedAt', 'deleted'];
-
-/** True for a deleted record whose content the server has purged. */
-export function isBareTombstone(record: TransferredRecord): boolean {
-  return record.deleted && Object.keys(record).every((field) => TOMBSTONE_FIELDS.includes(field));
-}
-
 /** Returns what the server stores when it holds `base` and receives `change`. */
 export function mergeChange(base: TransferredRecord, change: KnownChange): TransferredRecord {
   const { merge = pickLaterVersion } = getCollection(change.collection);
-  return isBareTombstone(base) ? pickLaterVersion(base, change.record) : merge(base, change.record);
+  return isTombstone(base) ? pickLaterVersion(base, change.record) : merge(base, change.record);
 }
 
 /** Returns the version to show for `change` over `base`. A stopped timer never runs again. */

@@ -15,8 +15,12 @@ export async function verifySignInCode(
   return (await http.post<VerifyResponse>('/auth/verify', { email, code })).data;
 }
 
-export async function refreshTokens(http: AxiosInstance, refreshToken: string): Promise<TokenPair> {
-  return (await http.post<TokenPair>('/auth/refresh', { refreshToken })).data;
+export async function refreshTokens(
+  http: AxiosInstance,
+  refreshToken: string,
+  signal: AbortSignal,
+): Promise<TokenPair> {
+  return (await http.post<TokenPair>('/auth/refresh', { refreshToken }, { signal })).data;
 }
 
 export async function revokeRefreshToken(http: AxiosInstance, refreshToken: string): Promise<void> {

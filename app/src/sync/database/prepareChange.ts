@@ -1,6 +1,7 @@
 import { isEqual, isPlainObject, isUndefined, mapValues, omitBy } from 'es-toolkit';
 import {
   getCollection,
+  isTombstone,
   toInstant,
   validateRecord,
   validateWithSchema,
@@ -10,13 +11,7 @@ import {
   type SyncedRecord,
 } from '@moonwren/core';
 import { InvalidRecordError } from '../InvalidRecordError';
-import {
-  getScope,
-  getStringField,
-  isBareTombstone,
-  overlayChange,
-  type KnownChange,
-} from '../records';
+import { getScope, getStringField, overlayChange, type KnownChange } from '../records';
 import type { Replica } from './Replica';
 
 function omitUndefinedFields(value: unknown): unknown {
@@ -67,7 +62,7 @@ export function prepareChange(replica: Replica, draft: DraftChange): KnownChange
     throw new InvalidRecordError(collection, [{ path: '', code: 'invalid', message }]);
   }
   const latest = replica.getLatestVersion(collection, draft.record.id);
-  const previous = latest && !isBareTombstone(latest) ? latest : undefined;
+  const previous = latest && !isTombstone(latest) ? latest : undefined;
   const serverRecord = replica.shards.getVersion(collection, draft.record.id)?.record;
   const input = {
     ...draft.record,

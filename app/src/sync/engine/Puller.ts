@@ -1,4 +1,5 @@
 import type { AxiosInstance } from 'axios';
+import { noop } from 'es-toolkit';
 import { PULL_MAX_WAIT_SECONDS } from '@moonwren/core';
 import { getApiFailure } from '@api/errors';
 import { pullChanges } from '@api/services/syncService';
@@ -53,17 +54,20 @@ export class Puller {
 
   private async pullPages(shouldWait: boolean, signal: AbortSignal): Promise<void> {
     const { replica, http, onProgress } = this.options;
-    let waitSeconds = shouldWait ? PULL_MAX_WAIT_SECONDS : undefined;
-    for (let downloadedCount = 0; ; waitSeconds = undefined) {
-      const page = await pullChanges(http, { cursor: replica.state.cursor, waitSeconds }, signal);
+    const waitSeconds = shouldWait ? PULL_MAX_WAIT_SECONDS : undefined;
+    let page = await pullChanges(http, { cursor: replica.state.cursor, waitSeconds }, signal);
+    let downloadedCount = 0;
+    while (page.hasMore) {
+      // The next page downloads while this one is applied; its failure is thrown where it is awaited.
+      const nextPage = pullChanges(http, { cursor: page.cursor }, signal);
+      nextPage.catch(noop);
       await applyPullPage(replica, page);
-      if (!page.hasMore) {
-        break;
-      }
       void replica.commitChanges();
       downloadedCount += page.changes.length;
       onProgress(downloadedCount);
+      page = await nextPage;
     }
+    await applyPullPage(replica, page);
     replica.shards.discardShards(this.refetchedKeys.splice(0));
     replica.updateState({ hasCompletedPull: true });
     void replica.commitChanges();

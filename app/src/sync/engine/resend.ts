@@ -1,23 +1,16 @@
 import { partition } from 'es-toolkit';
 import { getCollection } from '@moonwren/core';
 import type { Replica } from '../database/Replica';
-import {
-  getStringField,
-  isBareTombstone,
-  isKnownChange,
-  mergeChange,
-  type KnownChange,
-} from '../records';
+import { getStringField, isKnownChange, mergeChange, type KnownChange } from '../records';
 import type { ServerVersion } from '../storage/ShardStore';
 
 /** Records that state the server's access rules, which a restored database may no longer have. */
 const ACCESS_COLLECTIONS = ['memberships', 'entitlements'];
 
 function canPush({ collection, record }: KnownChange, userId: string): boolean {
-  if (getCollection(collection).writer === 'server' || isBareTombstone(record)) {
-    return false;
-  }
-  return collection !== 'babies' || getStringField(record, 'ownerId') === userId;
+  return collection === 'babies'
+    ? getStringField(record, 'ownerId') === userId
+    : getCollection(collection).writer !== 'server';
 }
 
 function createResendChanges(replica: Replica, versions: ServerVersion[]): KnownChange[] {

@@ -1,6 +1,6 @@
 import { groupBy, uniq } from 'es-toolkit';
-import { DAY_MS, getCollection, type TransferredChange } from '@moonwren/core';
-import { getScope, getStringField, isBareTombstone, isKnownChange, isRunning } from '../records';
+import { DAY_MS, getCollection, isTombstone, type TransferredChange } from '@moonwren/core';
+import { getScope, getStringField, isKnownChange, isRunning } from '../records';
 
 const WEEK_MS = 7 * DAY_MS;
 /** The period of untimed records and running timers, which start-up always reads. */
@@ -27,7 +27,7 @@ function getWeek(epochMs: number): number {
 
 function getPeriod(change: TransferredChange): string | number {
   const { record } = change;
-  if (!isKnownChange(change) || isBareTombstone(record)) {
+  if (!isKnownChange(change) || isTombstone(record)) {
     return getWeek(Date.parse(record.updatedAt));
   }
   const { getTime } = getCollection(change.collection);
