@@ -1,1 +1,3 @@
+export * from './measurements';
+export * from './percentiles';
 export * from './schemas';

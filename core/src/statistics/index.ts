@@ -1,4 +1,6 @@
 export * from './dayPattern';
 export * from './daySummary';
+export * from './overlaps';
+export * from './overlapResolution';
 export * from './sleepStatistics';
 export * from './trends';

@@ -12,6 +12,11 @@ export function toTimeSpan(start: Instant, end: Instant): TimeSpan {
   return { startMs: Date.parse(start), endMs: Date.parse(end) };
 }
 
+/** Returns `Infinity` for a running timer or segment. */
+export function getEndMs({ end }: { end?: Instant }): number {
+  return end === undefined ? Infinity : Date.parse(end);
+}
+
 /** Returns disjoint spans in ascending order. Spans that overlap or touch become one. */
 export function unionTimeSpans(spans: readonly TimeSpan[]): TimeSpan[] {
   const union: TimeSpan[] = [];
