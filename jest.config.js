@@ -2,6 +2,7 @@ const { plugins } = require('./babel.config');
 
 const ESM_PACKAGES = [
   '@?react-native[^/]*',
+  '@dr.pogodin/react-native-fs',
   '@react-navigation',
   '@shopify/flash-list',
   'lucide-react-native',
