@@ -6,6 +6,8 @@ export interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Replaces Cancel: it resolves the confirmation with false, then calls `onPress`. */
+  alternative?: { label: string; onPress(): unknown };
 }
 
 interface ConfirmationState {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Column, Row, Screen, Typography, type ScreenProps } from '@components/ui';
@@ -19,6 +20,8 @@ export interface FormScreenProps<Values extends FieldValues, Output> extends Omi
   /** Leaves the screen after a successful submit. Default: go back. */
   onSubmitted?(output: Output): void;
   submitLabel?: string;
+  /** Fixed above Save, so that it appears without moving the fields. */
+  footerNotice?: ReactNode;
   accent?: Accent;
 }
 
@@ -29,6 +32,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   onDelete,
   onSubmitted,
   submitLabel,
+  footerNotice,
   accent,
   children,
   ...screenProps
@@ -51,6 +55,7 @@ export function FormScreen<Values extends FieldValues, Output>({
 
   const footer = (
     <>
+      {footerNotice}
       {Object.keys(errors).length > 0 && (
         <Typography variant="small" tone="danger" align="center">
           {t('form:hasErrors')}

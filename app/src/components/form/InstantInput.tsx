@@ -17,6 +17,8 @@ import { ClockTimeButton, DateButton } from './PickerButtons';
 export interface InstantOptions {
   /** The interval's start when this is its end, so that a time after midnight gets the next day. */
   notBefore?: Instant;
+  /** The interval's end, or now for a running timer, when this is its start. */
+  notAfter?: Instant;
   /** Minutes before now to offer as shortcuts; 0 reads "Now". */
   shortcutMinutes?: readonly number[];
 }
@@ -33,6 +35,7 @@ export function InstantInput({
   value,
   onChange,
   notBefore,
+  notAfter,
   shortcutMinutes = DEFAULT_SHORTCUT_MINUTES,
   ...frame
 }: InstantInputProps) {
@@ -43,7 +46,15 @@ export function InstantInput({
 
   function handleTimeChange(clockTime: string) {
     const now = getCurrentInstant();
-    onChange(resolvePickedTime({ current: value ?? notBefore ?? now, clockTime, now, notBefore }));
+    onChange(
+      resolvePickedTime({
+        current: value ?? notBefore ?? now,
+        clockTime,
+        now,
+        notBefore,
+        notAfter,
+      }),
+    );
   }
 
   return (

@@ -6,6 +6,7 @@ import { useField, type FieldProps } from './useField';
 
 export function InstantField<Values extends FieldValues, Output>({
   notBefore,
+  notAfter,
   shortcutMinutes,
   ...props
 }: FieldProps<Values, Output> & InstantOptions) {
@@ -18,6 +19,7 @@ export function InstantField<Values extends FieldValues, Output>({
       value={value}
       onChange={setValue}
       notBefore={notBefore}
+      notAfter={notAfter}
       shortcutMinutes={shortcutMinutes}
     />
   );

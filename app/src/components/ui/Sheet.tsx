@@ -100,9 +100,12 @@ export function ConfirmationOutlet({ sheetId }: { sheetId?: string }) {
         onPress={() => answerConfirmation(true)}
       />
       <ActionButton
-        label={request.cancelLabel ?? t('cancel')}
-        emphasis="neutral"
-        onPress={() => answerConfirmation(false)}
+        label={request.alternative?.label ?? request.cancelLabel ?? t('cancel')}
+        emphasis={request.alternative ? 'tinted' : 'neutral'}
+        onPress={() => {
+          answerConfirmation(false);
+          request.alternative?.onPress();
+        }}
       />
     </>
   );

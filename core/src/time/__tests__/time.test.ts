@@ -46,6 +46,17 @@ describe('resolvePickedTime', () => {
     expect([start, end]).toEqual(['2026-05-01T23:40:00.000Z', '2026-05-02T00:15:00.000Z']);
   });
 
+  test('neither end of an interval is moved a day away from the other', () => {
+    const start = '2026-05-01T23:50:00.000Z';
+    expect(resolvePickedTime({ current: start, clockTime: '00:10', now, notAfter: now })).toBe(
+      '2026-05-02T00:10:00.000Z',
+    );
+    const notBefore = '2026-04-20T13:00:00.000Z';
+    expect(resolvePickedTime({ current: now, clockTime: '14:00', now, notBefore })).toBe(
+      '2026-04-20T14:00:00.000Z',
+    );
+  });
+
   test('an unchanged time keeps the second occurrence of a repeated hour', () => {
     setTimeZone('America/New_York');
     const current = '2026-11-01T06:10:30.000Z';
