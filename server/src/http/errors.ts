@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { describeError, getErrorCode, getRootCause } from '../logging';
 
 /** Socket errors and the SQLSTATE classes for connection, resource and shutdown failures. */
-const UNAVAILABLE_ERROR_CODE = /^(E[A-Z_]+$|08|53|57)/;
+const UNAVAILABLE_ERROR_CODE = /^(E[A-Z_]+$|08|53|55|57)/;
 /** node-postgres gives its own connection errors no code. */
 const UNAVAILABLE_ERROR_MESSAGE = /connection|timeout/i;
 

@@ -1,9 +1,11 @@
+import { isIPv6 } from 'node:net';
 import { describeIssues, validateWithSchema } from '@moonwren/core';
 import express, { type Request } from 'express';
 import type { z } from 'zod';
 import { HttpError } from './errors';
 
 const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+const IPV6_GROUP_COUNT = 8;
 
 export function readJsonBody(maxBytes = DEFAULT_MAX_BODY_BYTES) {
   return express.json({ limit: maxBytes });
@@ -18,7 +20,13 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
   return result.record;
 }
 
-/** `request.ip` is undefined once the client has disconnected. */
-export function getClientAddress(request: Request): string {
-  return request.ip ?? '';
+/** An IPv6 client is identified by its /64 prefix, since it can use any address in it. */
+export function getClientAddress({ ip = '' }: Pick<Request, 'ip'>): string {
+  const isMappedIpv4 = ip.includes('.');
+  if (!isIPv6(ip) || isMappedIpv4) {
+    return ip;
+  }
+  const [head = [], tail = []] = ip.split('::').map((part) => part.split(':').filter(Boolean));
+  const zeros = Array<string>(IPV6_GROUP_COUNT - head.length - tail.length).fill('0');
+  return [...head, ...zeros, ...tail].slice(0, IPV6_GROUP_COUNT / 2).join(':');
 }

@@ -1,4 +1,7 @@
 import { createRecordId, MINUTE_MS, toInstant } from '@moonwren/core';
+import { delay } from 'es-toolkit';
+import { createFakeBilling } from '../../../../dev/billing.fake';
+import { createMemoryStorage } from '../../../../dev/standIns/memoryStorage';
 import { createApiClient } from '../../../../dev/testing/testClient';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
@@ -92,5 +95,51 @@ export async function createFamily(server) {
   await server.admin.addCaregiver(babyId, caregiver.userId);
   const memberships = selectRecords(await owner.pull(), 'memberships');
   const membershipId = memberships.find(({ role }) => role === 'caregiver').id;
-  return { owner, caregiver, baby, babyId, membershipId };
+  return { server, owner, caregiver, baby, babyId, membershipId };
+}
+
+/** Pulls to the end, then starts a long poll and checks that the server holds it. */
+export async function startWaitingPull(client, since = undefined) {
+  const { cursor } = await client.pullAll(since);
+  const response = client.pull({ since: cursor, wait: 25 });
+  expect(await Promise.race([response, delay(150)])).toBeUndefined();
+  return { response };
+}
+
+/** Returns the names of the tables in which some row contains `text`. */
+export async function findTablesContaining(database, text) {
+  const tables = await database.query(
+    `select tablename from pg_tables where schemaname = 'public'`,
+  );
+  const queries = tables.map(
+    ({ tablename }) =>
+      `select '${tablename}' as name from ${tablename} item where strpos(item::text, $1) > 0`,
+  );
+  const rows = await database.query(`${queries.join(' union ')} order by name`, [text]);
+  return rows.map(({ name }) => name);
+}
+
+/** Pushes a photo event and stores a row of bytes for it. */
+export async function addPhoto(server, client, babyId) {
+  const photo = createChange('babyEvents', { babyId, type: 'photo', start: getInstant() });
+  await client.push([photo]);
+  await server.database.query(
+    `insert into photos (baby_id, event_id, image, thumbnail) values ($1, $2, 'image', 'thumbnail')`,
+    [babyId, photo.record.id],
+  );
+  return photo;
+}
+
+export async function purchaseReceipt() {
+  const { receipt } = await createFakeBilling({ storage: createMemoryStorage() }).purchase(
+    'monthly',
+  );
+  return receipt;
+}
+
+export async function waitUntil(isConditionMet, timeoutMs = 20_000) {
+  const signal = AbortSignal.timeout(timeoutMs);
+  while (!isConditionMet()) {
+    await delay(10, { signal });
+  }
 }

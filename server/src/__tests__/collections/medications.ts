@@ -1,0 +1,7 @@
+export const rows = [
+  {
+    collection: 'medicationSchedules',
+    policy: 'babyMembers',
+    getFields: ({ babyId }) => ({ babyId, medName: 'Vitamin D' }),
+  },
+];

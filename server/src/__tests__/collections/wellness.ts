@@ -1,0 +1,10 @@
+import { createRecordId } from '@moonwren/core';
+import { getInstant } from '../support/fixtures';
+
+export const rows = [
+  {
+    collection: 'pregnancyEvents',
+    policy: 'private',
+    getFields: () => ({ pregnancyId: createRecordId(), start: getInstant() }),
+  },
+];
