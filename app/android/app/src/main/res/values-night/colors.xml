@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#CF9A66</color>
+</resources>
