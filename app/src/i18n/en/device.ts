@@ -1,1 +1,3 @@
-export default {};
+export default {
+  notificationChannels: { timer: 'Running timers', reminder: 'Reminders' },
+};
