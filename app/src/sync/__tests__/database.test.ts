@@ -92,6 +92,15 @@ describe('saveChanges', () => {
     expect(device.listEvents()).toEqual([]);
   });
 
+  test('stops a timer that a faster clock started', async () => {
+    device.clockSkewMs = HOUR_MS;
+    const sleep = createSleep(baby, { start: device.getNow() });
+    await device.saveEvents([sleep]);
+    device.clockSkewMs = 0;
+    await device.editEvent(sleep.id, { end: sleep.start });
+    expect(device.listEvents({ running: true })).toEqual([]);
+  });
+
   test('does not restart a stopped timer from a stale draft', async () => {
     const sleep = createSleep(baby, { start: getHoursAgo(1) });
     const end = getHoursAgo(0);

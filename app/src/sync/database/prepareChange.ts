@@ -4,10 +4,7 @@ import {
   isTombstone,
   toInstant,
   validateRecord,
-  validateWithSchema,
-  type CollectionName,
   type DraftChange,
-  type Instant,
   type SyncedRecord,
 } from '@moonwren/core';
 import { InvalidRecordError } from '../InvalidRecordError';
@@ -32,25 +29,26 @@ function restoreUnknownFields(stored: unknown, known: unknown, next: unknown): u
   };
 }
 
+/**
+ * Screens take times from the device clock, and a faster clock may have written `previous`. Neither
+ * may block a save, so the future-time check uses the latest of these and the server's time.
+ */
 function normalizeRecord(
-  collection: CollectionName,
-  input: SyncedRecord,
+  replica: Replica,
+  { collection, record }: KnownChange,
   previous: SyncedRecord | undefined,
-  now: Instant,
 ): SyncedRecord {
-  const result = validateRecord(collection, input, now);
-  if (result.success) {
-    return result.record;
+  const { pastFields = [] } = getCollection(collection);
+  const acceptedVersion = record.deleted ? record : (previous ?? {});
+  const acceptedTimesMs = pastFields
+    .map((field) => Date.parse(getStringField(acceptedVersion, field) ?? ''))
+    .filter(Number.isFinite);
+  const nowMs = Math.max(replica.getDeviceTimeMs(), replica.getServerTimeMs(), ...acceptedTimesMs);
+  const result = validateRecord(collection, record, toInstant(nowMs));
+  if (!result.success) {
+    throw new InvalidRecordError(collection, result.issues);
   }
-  // A time that a faster clock wrote must not block a deletion or an edit of another field.
-  const isExempt = (path: string) =>
-    input.deleted || (previous && getStringField(previous, path) === getStringField(input, path));
-  const issues = result.issues.filter(({ code, path }) => code !== 'in_future' || !isExempt(path));
-  const parsed = validateWithSchema(getCollection(collection).schema, input);
-  if (issues.length > 0 || !parsed.success) {
-    throw new InvalidRecordError(collection, issues);
-  }
-  return parsed.record;
+  return result.record;
 }
 
 /** Validates, normalizes and stamps a draft. Throws `InvalidRecordError`. */
@@ -72,9 +70,7 @@ export function prepareChange(replica: Replica, draft: DraftChange): KnownChange
     deleted: draft.record.deleted ?? false,
     updatedAt: replica.createUpdatedAt(latest, serverRecord),
   };
-  // Screens take times from the device clock, so a fast clock must not make them invalid.
-  const now = toInstant(Math.max(replica.getDeviceTimeMs(), replica.getServerTimeMs()));
-  const normalized = normalizeRecord(collection, input, previous, now);
+  const normalized = normalizeRecord(replica, { collection, record: input }, previous);
   if (
     previous &&
     getScope({ collection, record: previous }) !== getScope({ collection, record: normalized })
