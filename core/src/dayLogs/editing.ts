@@ -30,10 +30,11 @@ export function removeSymptom<Log extends LoggedSymptoms>(logged: Log, symptom: 
   };
 }
 
+/** `severity` defaults to the logged one, or to mild. */
 export function setSymptom<Log extends LoggedSymptoms>(
   logged: Log,
   symptom: string,
-  severity: Severity = 'mild',
+  severity = getSeverity(logged, symptom) ?? 'mild',
 ): Log {
   const { severities = [] } = removeSymptom(logged, symptom);
   return {

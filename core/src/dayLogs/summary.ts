@@ -6,6 +6,8 @@ import { SEVERITIES, type DayLog, type Flow, type ScoreName, type Severity } fro
 export interface SymptomSummary {
   symptom: string;
   dayCount: number;
+  /** A day without a severity counts as mild. */
+  dayCountBySeverity: Record<Severity, number>;
   /** The sum of `getSeverityLevel` over those days. */
   severityTotal: number;
   /** Absent if no day has a severity. */
@@ -36,8 +38,15 @@ function summarizeSymptoms(sortedLogs: readonly DayLog[]): SymptomSummary[] {
       const severity = getSeverity(dayLog, symptom);
       const level = getSeverityLevel(severity);
       const isPeak = severity !== undefined && level >= getSeverityLevel(previous?.peakSeverity);
+      const dayCountBySeverity = previous?.dayCountBySeverity ?? {
+        mild: 0,
+        moderate: 0,
+        strong: 0,
+      };
+      dayCountBySeverity[severity ?? 'mild'] += 1;
       summaries.set(symptom, {
         symptom,
+        dayCountBySeverity,
         dayCount: (previous?.dayCount ?? 0) + 1,
         severityTotal: (previous?.severityTotal ?? 0) + level,
         peakSeverity: isPeak ? severity : previous?.peakSeverity,

@@ -7,7 +7,7 @@ import type { LogContext, LogStage } from './stage';
 import { getSeverityLevel } from './summary';
 
 /** Most urgent first: emergency services, the midwife or doctor at once, or on the same day. */
-const CARE_URGENCIES = ['emergency', 'now', 'today'] as const;
+export const CARE_URGENCIES = ['emergency', 'now', 'today'] as const;
 export type CareUrgency = (typeof CARE_URGENCIES)[number];
 
 export interface DayLogWarning {

@@ -1,1 +1,35 @@
-export default {};
+export default {
+  title: 'Day log',
+  saved: 'Day log saved',
+  deleted: 'Day log deleted',
+  future: { title: 'This day is still to come', message: 'You can log today and any earlier day.' },
+  flowLabel: { cycle: 'Flow', postpartum: 'Flow', pregnancy: 'Bleeding' },
+  flow: { none: 'None', spotting: 'Spotting', light: 'Light', medium: 'Medium', heavy: 'Heavy' },
+  symptoms: 'Symptoms',
+  showAllSymptoms: 'More symptoms',
+  tooManySymptoms: 'A day can have up to {{max}} symptoms.',
+  severityOf: '{{symptom}} strength',
+  group: {
+    digestion: 'Stomach',
+    pain: 'Aches and pains',
+    body: 'Body',
+    mind: 'Mind',
+    urgent: 'Warning signs',
+    custom: 'Your own',
+  },
+  custom: {
+    label: 'Add your own symptom',
+    add: 'Add',
+    tooLong: 'A name can have up to {{max}} characters.',
+  },
+  score: {
+    mood: { label: 'Mood', levels: ['Awful', 'Low', 'Okay', 'Good', 'Great'] },
+    energy: { label: 'Energy', levels: ['Drained', 'Low', 'Okay', 'Good', 'High'] },
+    productivity: { label: 'Productivity', levels: ['Minimal', 'Low', 'Okay', 'Good', 'High'] },
+  },
+  scoreValue: '{{score}} of {{max}}',
+  scoreOption: '{{level}}, {{score}} of {{max}}',
+  scoreUnset: 'Not set',
+  clear: 'Clear',
+  clearScore: 'Clear {{label}}',
+};

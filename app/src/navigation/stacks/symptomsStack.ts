@@ -1,13 +1,21 @@
 import { DayLogScreen } from '@screens/dayLog/DayLogScreen';
+import { PastPregnancyInsightsScreen } from '@screens/symptoms/PregnancyInsightsScreen';
+import { SymptomHistoryScreen } from '@screens/symptoms/SymptomHistoryScreen';
 import { WarningSignsScreen } from '@screens/symptoms/WarningSignsScreen';
 import type { RouteTable } from '../routeTable';
 
 export type SymptomsParams = {
   DayLog: { date: string };
-  WarningSigns: undefined;
+  PregnancyInsights: { pregnancyId: string };
+  /** Without `symptom`, every day log of the pregnancy. */
+  SymptomHistory: { pregnancyId: string; symptom?: string };
+  /** Default `stage`: `pregnancy` while one is active, otherwise `postpartum`. */
+  WarningSigns: { stage: 'pregnancy' | 'postpartum' } | undefined;
 };
 
 export const symptomsRoutes: RouteTable<SymptomsParams> = {
   DayLog: { component: DayLogScreen, isModal: true },
+  PregnancyInsights: { component: PastPregnancyInsightsScreen },
+  SymptomHistory: { component: SymptomHistoryScreen },
   WarningSigns: { component: WarningSignsScreen },
 };

@@ -14,10 +14,10 @@ export function describeSymptom(symptom: string, severity: Severity | undefined)
   return joinDetails(getSymptomLabel(symptom), severity && t(`inlineSeverity.${severity}`));
 }
 
-/** Returns the catalog symptom or member of `ownSymptoms` that `name` spells, otherwise `name`. */
-export function resolveSymptomName(name: string, ownSymptoms: readonly string[]): string {
+/** Returns the catalog symptom or member of `customSymptoms` that `name` spells, otherwise `name`. */
+export function resolveSymptomName(name: string, customSymptoms: readonly string[]): string {
   const isMatch = (text: string) => text.toLowerCase() === name.toLowerCase();
-  const match = [...CATALOG_SYMPTOMS, ...ownSymptoms].find(
+  const match = [...CATALOG_SYMPTOMS, ...customSymptoms].find(
     (symptom) => isMatch(symptom) || isMatch(getSymptomLabel(symptom)),
   );
   return match ?? name;

@@ -1,6 +1,7 @@
 import type { CareUrgency } from '@moonwren/core';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/ui';
+import type { Accent } from '@theme/palette';
 
 interface CareWarningProps {
   urgency: CareUrgency;
@@ -8,14 +9,14 @@ interface CareWarningProps {
   reason: string;
 }
 
+export function getUrgencyAccent(urgency: CareUrgency): Accent {
+  return urgency === 'today' ? 'warning' : 'danger';
+}
+
 /** An alert that leads with who to call and how soon. */
 export function CareWarning({ urgency, reason }: CareWarningProps) {
   const { t } = useTranslation('symptoms');
   return (
-    <Notice
-      accent={urgency === 'today' ? 'warning' : 'danger'}
-      title={t(`call.${urgency}`)}
-      message={reason}
-    />
+    <Notice accent={getUrgencyAccent(urgency)} title={t(`call.${urgency}`)} message={reason} />
   );
 }

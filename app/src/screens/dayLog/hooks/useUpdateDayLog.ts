@@ -1,0 +1,40 @@
+import {
+  addDays,
+  combineDayLogsByDate,
+  createEmptyDayLog,
+  type CalendarDate,
+  type DayLogDraft,
+  type DraftChange,
+} from '@moonwren/core';
+import { useState } from 'react';
+import { useSaveChanges } from '@hooks/useSaveChanges';
+import { useSession } from '@hooks/useServices';
+import { useFlowPeriodChanges } from '@screens/cycle/useFlowPeriodChanges';
+import { createSerialQueue } from '@sync/concurrency';
+
+/**
+ * Returns the function that saves `applyEdit` of the latest log of `date`, with a toast and Undo.
+ * Calls are serialized, so that a quick second tap reads the result of the first.
+ */
+export function useUpdateDayLog(date: CalendarDate) {
+  const { database, userId } = useSession();
+  const saveChanges = useSaveChanges();
+  const getPeriodChanges = useFlowPeriodChanges();
+  const [enqueueTask] = useState(createSerialQueue);
+
+  return (applyEdit: (current: DayLogDraft) => DayLogDraft, message: string) =>
+    enqueueTask(() => {
+      const storedLogs = database.queryRecords('dayLogs', { from: date, to: addDays(date, 1) });
+      const dayLog = applyEdit(
+        combineDayLogsByDate(storedLogs)[0] ?? createEmptyDayLog(userId, date),
+      );
+      const deletedDuplicates = storedLogs
+        .filter(({ id }) => id !== dayLog.id)
+        .map((duplicate) => ({ ...duplicate, deleted: true }));
+      const changes = [...deletedDuplicates, dayLog].map((record): DraftChange => ({
+        collection: 'dayLogs',
+        record,
+      }));
+      return saveChanges([...changes, ...getPeriodChanges(dayLog)], { message });
+    });
+}
