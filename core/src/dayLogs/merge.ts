@@ -58,6 +58,10 @@ function attachWriteTimes(dayLog: DayLog, { fields, ...recordTimes }: WriteTimes
   return { ...dayLog, versions };
 }
 
+function getLastWriteTime({ savedAt, deletedAt }: WriteTimes): Instant {
+  return pickLater(savedAt, deletedAt);
+}
+
 function getFieldTime({ fields, replacedAt }: WriteTimes, key: string): Instant {
   return fields.get(key) ?? replacedAt;
 }
@@ -92,6 +96,13 @@ export function stampDayLog(previous: DayLog | undefined, next: DayLog): DayLog 
 export function mergeDayLogs(stored: DayLog, incoming: DayLog): DayLog {
   const storedTimes = readWriteTimes(stored);
   const incomingTimes = readWriteTimes(incoming);
+  // A write of the whole record supersedes any version that was last written before it.
+  if (storedTimes.replacedAt >= getLastWriteTime(incomingTimes)) {
+    return stored;
+  }
+  if (incomingTimes.replacedAt > stored.updatedAt) {
+    return incoming;
+  }
   const times = mergeWriteTimes(storedTimes, incomingTimes);
   if (isEqual(times, mergeWriteTimes(storedTimes, NO_WRITES))) {
     return stored;
