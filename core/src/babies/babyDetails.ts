@@ -41,10 +41,13 @@ export function findBirthMeasurement(
 }
 
 export function getBabyDetails(baby: Baby, birthMeasurement?: BabyEventOf<'growth'>): BabyDetails {
-  return { ...baby, ...(birthMeasurement && pick(birthMeasurement, MEASUREMENT_FIELDS)) };
+  return {
+    ...omit(baby, ['updatedAt', 'deleted', 'ownerId']),
+    ...(birthMeasurement && pick(birthMeasurement, MEASUREMENT_FIELDS)),
+  };
 }
 
-function getBirthMeasurementInstant(birthDate: CalendarDate, now: Instant): Instant {
+export function getBirthMeasurementInstant(birthDate: CalendarDate, now: Instant): Instant {
   const instant = toLocalInstant(birthDate, BIRTH_MEASUREMENT_TIME);
   return instant < now ? instant : now;
 }

@@ -22,7 +22,7 @@ const LAST_NEWBORN_DAY = 28;
 /** Usual minimums per 24 hours up to each day of life. docs/baby-care.md lists the sources. */
 const FIRST_WEEK_MINIMUMS = [
   { lastDay: 1, minimums: { feeds: 3, wet: 1, soiled: 1 } },
-  { lastDay: 2, minimums: { feeds: 8, wet: 1, soiled: 1 } },
+  { lastDay: 2, minimums: { feeds: 6, wet: 1, soiled: 1 } },
   { lastDay: 4, minimums: { feeds: 8, wet: 3, soiled: 2 } },
   { lastDay: 6, minimums: { feeds: 8, wet: 5, soiled: 2 } },
 ];
