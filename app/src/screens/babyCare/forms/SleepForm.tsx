@@ -1,0 +1,52 @@
+import {
+  addMilliseconds,
+  clearReviewFlag,
+  getActiveMs,
+  MINUTE_MS,
+  type BabyEventOf,
+} from '@moonwren/core';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useValidatedForm, validateDraft } from '@components/form';
+import { Notice } from '@components/ui';
+import { formatDuration } from '@i18n/formatDuration';
+import { EventFormScreen } from '@screens/entries/EventFormScreen';
+import type { EventFormProps } from '@screens/entries/types';
+import { useInitialEvent } from '@screens/entries/useEventForm';
+import { TimerRedirect } from '@screens/timers/components/TimerRedirect';
+import { getCurrentInstant } from '@store/clock';
+import { EventTimeFields } from './EventTimeFields';
+
+const DEFAULT_SLEEP_MS = 30 * MINUTE_MS;
+
+function FinishedSleepForm(props: EventFormProps<'sleep'>) {
+  const { t } = useTranslation(['babyCare', 'timers']);
+  const now = getCurrentInstant();
+  const initialSleep = useInitialEvent('sleep', props, {
+    start: addMilliseconds(now, -DEFAULT_SLEEP_MS),
+    end: props.initialValues?.start ?? now,
+  });
+  const form = useValidatedForm<BabyEventOf<'sleep'>>(initialSleep, (sleep) =>
+    validateDraft('babyEvents', clearReviewFlag(sleep)),
+  );
+  const [start, end] = useWatch({ control: form.control, name: ['start', 'end'] });
+  return (
+    <EventFormScreen
+      title={t('timers:sleep.entry')}
+      subtitle={t('timers:duration', { duration: formatDuration(getActiveMs({ start, end })) })}
+      accent="sleep"
+      form={form}
+      event={props.event}>
+      {props.event?.needsReview && <Notice accent="warning" message={t('needsReview')} />}
+      <EventTimeFields control={form.control} />
+    </EventFormScreen>
+  );
+}
+
+export function SleepForm(props: EventFormProps<'sleep'>) {
+  return (
+    <TimerRedirect event={props.event}>
+      <FinishedSleepForm {...props} />
+    </TimerRedirect>
+  );
+}
