@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { range } from 'es-toolkit';
 import { queryServer } from '../../../../dev/server/database';
 import { createTestDatabase } from '../../../../dev/testing/testDatabase';
+import { waitUntil } from '../../../../dev/testing/waitUntil';
 import { migrateDatabase } from '../../database/migrate';
 import {
   createDiaper,
@@ -12,7 +13,6 @@ import {
   purchaseReceipt,
   selectRecords,
   startWaitingPull,
-  waitUntil,
 } from '../support/fixtures';
 import { setUpProduction } from '../support/production';
 

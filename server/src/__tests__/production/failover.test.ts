@@ -1,12 +1,7 @@
 import { chunk, delay, range, retry, withTimeout } from 'es-toolkit';
 import { createApiClient } from '../../../../dev/testing/testClient';
-import {
-  createDiaper,
-  createFamily,
-  selectRecords,
-  startWaitingPull,
-  waitUntil,
-} from '../support/fixtures';
+import { waitUntil } from '../../../../dev/testing/waitUntil';
+import { createDiaper, createFamily, selectRecords, startWaitingPull } from '../support/fixtures';
 import { setUpProduction } from '../support/production';
 
 const FAMILY_COUNT = 100;

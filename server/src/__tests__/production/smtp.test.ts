@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { createApiClient } from '../../../../dev/testing/testClient';
-import { expectError, waitUntil } from '../support/fixtures';
+import { waitUntil } from '../../../../dev/testing/waitUntil';
+import { expectError } from '../support/fixtures';
 import { setUpProduction } from '../support/production';
 
 /** Under nodemailer's timeout for one step, but over 10 s for two. */

@@ -136,10 +136,3 @@ export async function purchaseReceipt() {
   );
   return receipt;
 }
-
-export async function waitUntil(isConditionMet, timeoutMs = 20_000) {
-  const signal = AbortSignal.timeout(timeoutMs);
-  while (!isConditionMet()) {
-    await delay(10, { signal });
-  }
-}

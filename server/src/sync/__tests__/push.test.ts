@@ -13,6 +13,7 @@ import {
   selectRecords,
   setUpServer,
 } from '../../__tests__/support/fixtures';
+import { COLLECTION_ROWS } from '../../__tests__/support/tables';
 
 const server = setUpServer();
 
@@ -194,3 +195,14 @@ test('an account holds 50 babies, and its cursor still fits in a URL', async () 
   expect(cursor.length).toBeLessThan(6000);
   expect((await owner.pull({ since: cursor })).babyAccess).toHaveLength(50);
 });
+
+test.each(COLLECTION_ROWS.filter(({ policy }) => policy !== 'server'))(
+  'resending either version of an edited $collection record changes nothing',
+  async ({ collection, getFields }) => {
+    const family = await createFamily(server);
+    const original = createChange(collection, getFields(family));
+    const changes = [original, editChange(original, {})];
+    await family.owner.push(changes);
+    expect(listOutcomes(await family.owner.push(changes))).toEqual(['superseded', 'superseded']);
+  },
+);
