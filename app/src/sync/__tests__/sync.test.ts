@@ -1,5 +1,5 @@
 import { delay } from 'es-toolkit';
-import { HOUR_MS, MINUTE_MS, PULL_PAGE_SIZE, toInstant } from '@moonwren/core';
+import { createEmptyDayLog, HOUR_MS, MINUTE_MS, PULL_PAGE_SIZE, toInstant } from '@moonwren/core';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { holdNextReply, injectFaultOnce } from './support/faultProxy';
 import {
@@ -233,6 +233,18 @@ describe('wrong clocks', () => {
       expect(await expectConvergence(phone, tablet)).toMatchObject([{ note: 'second' }]);
     },
   );
+
+  test('a restamped day log writes only the fields that it changed', async () => {
+    const dayLog = createEmptyDayLog(phone.userId, '2024-05-25');
+    await phone.saveRecord('dayLogs', { ...dayLog, note: 'slept badly' });
+    await syncDevices(phone);
+    tablet.clockSkewMs = HOUR_MS;
+    await tablet.saveRecord('dayLogs', { ...dayLog, mood: 2 });
+    await syncDevices(tablet, phone);
+    for (const { database } of [phone, tablet]) {
+      expect(database.queryRecords('dayLogs')).toMatchObject([{ note: 'slept badly', mood: 2 }]);
+    }
+  });
 
   test('an entry in the future is resent once the server has caught up', async () => {
     phone.clockSkewMs = HOUR_MS;
