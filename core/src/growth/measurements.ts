@@ -2,7 +2,8 @@ import { clamp, sortBy } from 'es-toolkit';
 import type { Baby, BabyEventOf } from '../babies';
 import { PREGNANCY_LENGTH_DAYS, TERM_START_DAYS } from '../pregnancy/gestation';
 import type { ValueRange } from '../records/fields';
-import { countDaysBetween, DAYS_PER_WEEK, toLocalDate, type CalendarDate } from '../time';
+import type { ValidationResult } from '../records/validation';
+import { addDays, countDaysBetween, DAYS_PER_WEEK, toLocalDate, type CalendarDate } from '../time';
 import {
   calculateGrowthPercentile,
   GROWTH_MEASURES,
@@ -42,15 +43,18 @@ export interface GrowthPoint {
   gain?: GrowthGain;
 }
 
-/** Returns the days from birth to the due date for a birth before 37 weeks, and otherwise 0. */
-export function getAgeCorrectionDays({
-  gestationDays = PREGNANCY_LENGTH_DAYS,
-}: GrowthSubject): number {
-  return gestationDays < TERM_START_DAYS ? PREGNANCY_LENGTH_DAYS - gestationDays : 0;
+/** Returns the due date, from which corrected age counts, if the birth was before 37 weeks. */
+export function getPretermDueDate({
+  birthDate,
+  gestationDays,
+}: GrowthSubject): CalendarDate | undefined {
+  return gestationDays !== undefined && gestationDays < TERM_START_DAYS
+    ? addDays(birthDate, PREGNANCY_LENGTH_DAYS - gestationDays)
+    : undefined;
 }
 
 /** Returns the local date of `start`, or the birth date if a change of time zone put it a day before. */
-export function getMeasurementDate(
+function getMeasurementDate(
   baby: GrowthSubject,
   { start }: Pick<GrowthEvent, 'start'>,
 ): CalendarDate {
@@ -59,7 +63,7 @@ export function getMeasurementDate(
 }
 
 function getCorrectedAgeDays(baby: GrowthSubject, date: CalendarDate): number {
-  return countDaysBetween(baby.birthDate, date) - getAgeCorrectionDays(baby);
+  return countDaysBetween(getPretermDueDate(baby) ?? baby.birthDate, date);
 }
 
 function calculateGain(baseline: GrowthPoint, point: GrowthPoint): GrowthGain | undefined {
@@ -119,4 +123,15 @@ export function findImplausibleMeasurements(baby: GrowthSubject, event: GrowthEv
     const { min, max } = PLAUSIBLE_Z_SCORES[measurement.measure];
     return (zScore < min && ageDays >= 0) || (zScore > max && ageDays <= WHO_MAX_AGE_DAYS);
   });
+}
+
+export function validateMeasurementDate(
+  baby: GrowthSubject,
+  event: GrowthEvent,
+): ValidationResult<GrowthEvent> {
+  if (getMeasurementDate(baby, event) >= baby.birthDate) {
+    return { success: true, record: event };
+  }
+  const message = `start ${event.start} is before birthDate ${baby.birthDate}`;
+  return { success: false, issues: [{ path: 'start', code: 'before_birth', message }] };
 }

@@ -1,7 +1,8 @@
+import { range } from 'es-toolkit';
 import type { BabyEventType } from '../babies';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { selectDayEvents, type DayQuery } from './daySummary';
-import { clipTimeSpans, getSleepSpans, toTimeSpan } from './timeSpans';
+import { clipTimeSpans, getSleepSpans, toTimeSpan, unionTimeSpans } from './timeSpans';
 
 export const HOURS_PER_DAY = DAY_MS / HOUR_MS;
 
@@ -34,4 +35,20 @@ export function getDayPattern(query: DayQuery): DayPattern {
     feedHours: getStartHours('feed_breast', 'feed_bottle'),
     diaperHours: getStartHours('diaper'),
   };
+}
+
+/** Returns the runs of whole hours whose midpoint is asleep on most of the days that have a sleep. */
+export function findUsualSleepHours(patterns: readonly DayPattern[]): DayPattern['sleeps'] {
+  const sleepPatterns = patterns.filter(({ sleeps }) => sleeps.length > 0);
+  const countDaysAsleep = (hour: number) =>
+    sleepPatterns.filter(({ sleeps }) =>
+      sleeps.some(({ startHour, endHour }) => startHour <= hour && hour < endHour),
+    ).length;
+  const spans = range(HOURS_PER_DAY)
+    .filter((hour) => countDaysAsleep(hour + 1 / 2) > sleepPatterns.length / 2)
+    .map((hour) => ({ startMs: hour * HOUR_MS, endMs: (hour + 1) * HOUR_MS }));
+  return unionTimeSpans(spans).map(({ startMs, endMs }) => ({
+    startHour: startMs / HOUR_MS,
+    endHour: endMs / HOUR_MS,
+  }));
 }

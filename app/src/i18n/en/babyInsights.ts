@@ -1,1 +1,56 @@
-export default { range: 'Time range' };
+export default {
+  title: 'Insights',
+  range: 'Time range',
+  averageOf_one: 'Average of {{count}} full day',
+  averageOf_other: 'Average of {{count}} full days',
+  noAverage: 'Averages start tomorrow',
+  perDay: 'a day',
+  today: 'today',
+  chartSummary:
+    '{{title}} for each of the last {{count}} days: from {{min}} to {{max}} on a full day, and {{today}} today.',
+  firstDaySummary: '{{title}} for each of the last {{count}} days: {{today}} today.',
+  feeds: {
+    title: 'Feeds',
+    breastCount: 'at the breast',
+    bottleCount: 'by bottle',
+    breast: 'Breast',
+    bottle: 'Bottle',
+  },
+  bottles: { title: 'Bottle volume', perBottle: 'a bottle' },
+  sleep: {
+    title: 'Sleep',
+    atNight: 'at night',
+    byDay: 'by day',
+    night: 'Night, {{start}}–{{end}}',
+    day: 'Day',
+    longest: 'Longest stretch: {{duration}}',
+  },
+  diapers: {
+    title: 'Diapers',
+    wetCount: 'wet',
+    soiledCount: 'soiled',
+    wet: 'Wet only',
+    soiled: 'Soiled or both',
+  },
+  pattern: {
+    title: 'Daily rhythm',
+    summary:
+      'Sleeps and feeds from midnight to midnight, one column for each of the last {{count}} days.',
+    usualSleep: 'Usually asleep {{ranges}}.',
+    sleep: 'Sleep',
+    feed: 'Feed',
+  },
+  nap: {
+    title: 'Next nap',
+    basis: 'Usually after {{duration}} awake',
+    passed: 'The usual window has passed',
+    asleep: 'Asleep now. Shows after waking.',
+    needsSleeps: 'Shows once 5 sleeps are logged within 3 days',
+    needsDaytimeWake: 'Shows after the next daytime waking',
+  },
+  growth: { title: 'Growth', empty: 'Weight, length and head on WHO charts' },
+  empty: {
+    title: 'Nothing in the last {{count}} days',
+    message: 'Log feeds, sleep and diapers, and their patterns will show here.',
+  },
+};

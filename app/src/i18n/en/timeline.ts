@@ -4,6 +4,7 @@ export default {
   chooseDay: 'Choose a day',
   chooseDayFrom: '{{day}}, choose a day',
   goToToday: 'Go to today',
+  switchBaby: '{{name}}, switch baby',
   hasEntries: 'has entries',
   selected: 'selected',
   totals: {

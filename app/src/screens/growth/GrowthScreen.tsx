@@ -1,3 +1,94 @@
+import { GROWTH_MEASURES, type Baby, type GrowthMeasure } from '@moonwren/core';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionButton,
+  EmptyView,
+  ListPanelItem,
+  LoadingView,
+  Screen,
+  SegmentedControl,
+} from '@components/ui';
+import { useDatabaseStatus } from '@hooks/useRecords';
+import { RequireBaby } from '@screens/babies/RequireBaby';
+import { BabySwitcherButton } from '@screens/timeline/components/BabySwitcherButton';
+import { GrowthOverview } from './components/GrowthOverview';
+import { GrowthRow } from './components/GrowthRow';
+import { useGrowthPoints } from './hooks/useGrowthPoints';
+import { MEASURE_ICONS } from './measureIcons';
+
+function GrowthHistory({ baby, measure }: { baby: Baby; measure: GrowthMeasure }) {
+  const { t } = useTranslation('growth');
+  const isHistoryLoaded = useDatabaseStatus((status) => status.isHistoryLoaded);
+  const points = useGrowthPoints(baby, measure);
+  if (!isHistoryLoaded) {
+    return <LoadingView />;
+  }
+  if (points.length === 0) {
+    return (
+      <EmptyView
+        icon={MEASURE_ICONS[measure]}
+        accent="growth"
+        title={t(`empty.title.${measure}`)}
+        message={t('empty.message')}
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={points}
+      keyExtractor={({ event }) => event.id}
+      renderItem={({ item, index }) => (
+        <ListPanelItem index={index} count={points.length}>
+          <GrowthRow measure={measure} point={item} />
+        </ListPanelItem>
+      )}
+      ListHeaderComponent={<GrowthOverview baby={baby} measure={measure} points={points} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      showsVerticalScrollIndicator={false}
+    />
+  );
+}
+
+function Growth({ baby }: { baby: Baby }) {
+  const { t } = useTranslation('growth');
+  const navigation = useNavigation();
+  const [measure, setMeasure] = useState<GrowthMeasure>('weight');
+  return (
+    <Screen
+      title={t('title')}
+      accessory={<BabySwitcherButton baby={baby} />}
+      header={
+        <SegmentedControl<GrowthMeasure>
+          label={t('measureLabel')}
+          options={GROWTH_MEASURES.map((value) => ({ value, label: t(`measure.${value}`) }))}
+          value={measure}
+          onChange={setMeasure}
+        />
+      }
+      footer={
+        <ActionButton
+          main
+          accent="growth"
+          icon={Plus}
+          label={t('add')}
+          onPress={() => navigation.navigate('Entry', { babyId: baby.id, type: 'growth' })}
+        />
+      }
+      scrollable={false}>
+      <GrowthHistory baby={baby} measure={measure} />
+    </Screen>
+  );
+}
+
 export function GrowthScreen() {
-  return null;
+  const { t } = useTranslation('growth');
+  return (
+    <RequireBaby kind="pushed" title={t('title')}>
+      {(baby) => <Growth baby={baby} />}
+    </RequireBaby>
+  );
 }

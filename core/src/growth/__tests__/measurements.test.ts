@@ -1,4 +1,4 @@
-import { findImplausibleMeasurements, getAgeCorrectionDays, listGrowthPoints } from '../..';
+import { findImplausibleMeasurements, getPretermDueDate, listGrowthPoints } from '../..';
 
 const TERM_BOY = { birthDate: '2026-01-01', sex: 'male' };
 const PRETERM_BOY = { ...TERM_BOY, gestationDays: 32 * 7 };
@@ -26,12 +26,12 @@ describe('age', () => {
   });
 
   test.each([
-    [258, 22],
-    [259, 0],
-    [294, 0],
-    [undefined, 0],
-  ])('%p days of gestation give a correction of %d days', (gestationDays, expectedDays) => {
-    expect(getAgeCorrectionDays({ ...TERM_BOY, gestationDays })).toBe(expectedDays);
+    [258, '2026-01-23'],
+    [259, undefined],
+    [294, undefined],
+    [undefined, undefined],
+  ])('%p days of gestation give the preterm due date %p', (gestationDays, expectedDate) => {
+    expect(getPretermDueDate({ ...TERM_BOY, gestationDays })).toBe(expectedDate);
   });
 
   test('percentiles run from the due date through 730 days of corrected age', () => {

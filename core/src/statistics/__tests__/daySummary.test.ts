@@ -1,5 +1,6 @@
 import {
   convertToMetric,
+  findUsualSleepHours,
   getDayPattern,
   getLongestSleepMs,
   HOUR_MS,
@@ -146,4 +147,14 @@ test('the day pattern gives clock hours, clipped to the day', () => {
     feedHours: [6.25, 9],
     diaperHours: [18.75],
   });
+});
+
+test('usual sleep hours are those asleep on most days that have a sleep', () => {
+  const patterns = [
+    [buildSleep('13:10', '14:50')],
+    [buildSleep('09:00', '10:00'), buildSleep('12:50', '15:10')],
+    [buildSleep('16:00', '17:00')],
+    [],
+  ].map((events) => getDayPattern(buildDayQuery(events)));
+  expect(findUsualSleepHours(patterns)).toEqual([{ startHour: 13, endHour: 15 }]);
 });
