@@ -16,8 +16,9 @@ export function formatHour(hour: number): string {
   return moment.utc({ hour }).format(USES_24_HOUR_CLOCK ? 'HH:mm' : 'h A');
 }
 
+/** "14:15–14:45", "2:15–2:45 PM" or "11:50 AM–12:20 PM". */
 export function formatClockRange(start: Instant, end: Instant): string {
-  return `${formatClockTime(start)}–${formatClockTime(end)}`;
+  return `${formatClockTime(start)}–${formatClockTime(end)}`.replace(/( [AP]M)(?=–.*\1)/, '');
 }
 
 const DATE_FORMATS = {

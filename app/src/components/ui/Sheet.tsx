@@ -95,11 +95,13 @@ export function ConfirmationOutlet({ sheetId }: { sheetId?: string }) {
     <>
       <ActionButton
         main
+        startsLocked
         label={request.confirmLabel}
         accent={request.isDestructive ? 'danger' : 'brand'}
         onPress={() => answerConfirmation(true)}
       />
       <ActionButton
+        startsLocked
         label={request.alternative?.label ?? request.cancelLabel ?? t('cancel')}
         emphasis={request.alternative ? 'tinted' : 'neutral'}
         onPress={() => {

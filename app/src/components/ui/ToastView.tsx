@@ -34,6 +34,7 @@ export function ToastView() {
             key={label}
             label={label}
             emphasis="plain"
+            startsLocked
             onPress={() => {
               clearToast();
               onPress();

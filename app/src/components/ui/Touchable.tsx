@@ -13,21 +13,36 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   style?: StyleProp<ViewStyle>;
   /** Accepts every tap, as a stepper or counter must. By default a double tap counts once. */
   repeatable?: boolean;
+  /** For a control that may appear under the finger: it ignores the rest of that double tap. */
+  startsLocked?: boolean;
 }
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** The base of every control. It ignores taps until an asynchronous `onPress` has settled. */
-export function Touchable({ onPress, style, repeatable, disabled, ...props }: TouchableProps) {
-  const [isLocked, setIsLocked] = useState(false);
-  const isLockedRef = useRef(false);
+export function Touchable({
+  onPress,
+  style,
+  repeatable,
+  startsLocked = false,
+  disabled,
+  ...props
+}: TouchableProps) {
+  const [isLocked, setIsLocked] = useState(startsLocked);
+  const isLockedRef = useRef(startsLocked);
   const timeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(timeoutRef.current), []);
 
   function updateLock(nextIsLocked: boolean) {
     isLockedRef.current = nextIsLocked;
     setIsLocked(nextIsLocked);
   }
+
+  useEffect(() => {
+    if (startsLocked) {
+      timeoutRef.current = setTimeout(() => updateLock(false), DOUBLE_TAP_INTERVAL_MS);
+    }
+    return () => clearTimeout(timeoutRef.current);
+  }, [startsLocked]);
 
   async function handleSinglePress() {
     if (isLockedRef.current) {
