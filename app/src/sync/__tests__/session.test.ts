@@ -2,9 +2,10 @@ import { DAY_MS, HOUR_MS, toInstant } from '@moonwren/core';
 import { getApiFailure } from '@api/errors';
 import { getAppServices } from '@services/appServices';
 import { startTestServer } from '../../../../dev/testing/testServer';
+import { waitUntil } from '../../../../dev/testing/waitUntil';
 import { holdNextReply, injectFaultOnce } from './support/faultProxy';
 import { createBaby, createDiaper, createDiapers, expectConvergence } from './support/fixtures';
-import { startDevice, stopDevices, syncDevices, waitUntil } from './support/testDevice';
+import { startDevice, stopDevices, syncDevices } from './support/testDevice';
 
 let server, serverSkewMs, device, baby;
 

@@ -1,6 +1,7 @@
 import { noop, sumBy } from 'es-toolkit';
 import { createRecordId } from '@moonwren/core';
 import { startTestServer } from '../../../../dev/testing/testServer';
+import { waitUntil } from '../../../../dev/testing/waitUntil';
 import { injectFaultOnce } from './support/faultProxy';
 import {
   createBaby,
@@ -13,7 +14,7 @@ import {
   startCaregiverDevice,
   startDevicePair,
 } from './support/fixtures';
-import { stopDevices, syncDevices, waitUntil } from './support/testDevice';
+import { stopDevices, syncDevices } from './support/testDevice';
 
 const WEEK_HOURS = 7 * 24;
 

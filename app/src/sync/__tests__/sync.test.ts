@@ -1,6 +1,7 @@
 import { delay } from 'es-toolkit';
 import { createEmptyDayLog, HOUR_MS, MINUTE_MS, PULL_PAGE_SIZE, toInstant } from '@moonwren/core';
 import { startTestServer } from '../../../../dev/testing/testServer';
+import { waitUntil } from '../../../../dev/testing/waitUntil';
 import { holdNextReply, injectFaultOnce } from './support/faultProxy';
 import {
   createBaby,
@@ -13,7 +14,7 @@ import {
   startCaregiverDevice,
   startDevicePair,
 } from './support/fixtures';
-import { stopDevices, syncDevices, waitUntil } from './support/testDevice';
+import { stopDevices, syncDevices } from './support/testDevice';
 
 let server, serverSkewMs, phone, tablet, baby;
 

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { delay, memoize, noop } from 'es-toolkit';
+import { memoize, noop } from 'es-toolkit';
 import { createRecordId, toInstant } from '@moonwren/core';
 import { requestSignInCode } from '@api/services/authService';
 import { createAppServices } from '@services/appServices';
 import { createMemoryStorage } from '../../../../../dev/standIns/memoryStorage';
 import { startFaultProxy } from './faultProxy';
 
-const WAIT_TIMEOUT_MS = 20_000;
 const openDevices = new Set();
 
 /** The real app services on storage that outlives them, so that a test can stop and restart them. */
@@ -170,15 +169,5 @@ export function stopDevices() {
 export async function syncDevices(...devices) {
   for (const device of devices) {
     expect(await device.engine.syncNow()).toBe(true);
-  }
-}
-
-export async function waitUntil(isSatisfied) {
-  const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
-  while (!isSatisfied()) {
-    if (Date.now() > deadlineMs) {
-      throw new Error(`Timed out after ${WAIT_TIMEOUT_MS} ms: ${isSatisfied}`);
-    }
-    await delay(2);
   }
 }
