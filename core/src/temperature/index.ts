@@ -1,1 +1,3 @@
+export * from './advice';
+export * from './episodes';
 export * from './schemas';
