@@ -1,7 +1,8 @@
 import type { Baby } from '@moonwren/core';
 import type { ComponentType } from 'react';
-import { useSelectedBaby } from '@hooks/useBabies';
+import { useTranslation } from 'react-i18next';
 import type { RouteProps } from '@navigation/types';
+import { RequireBaby } from '@screens/babies/RequireBaby';
 import { MedicinesSection } from '@screens/medications/MedicinesSection';
 import { PhotosSection } from '@screens/photos/PhotosSection';
 import { TeethSection } from '@screens/teething/TeethSection';
@@ -16,7 +17,11 @@ const SECTION_COMPONENTS: Record<HealthSection, ComponentType<{ baby: Baby }>> =
 };
 
 export function HealthScreen({ route }: RouteProps<'Health'>) {
-  const { baby } = useSelectedBaby();
+  const { t } = useTranslation('health');
   const Section = SECTION_COMPONENTS[route.params?.section ?? 'now'];
-  return baby && <Section key={baby.id} baby={baby} />;
+  return (
+    <RequireBaby kind="pushed" title={t('title')}>
+      {(baby) => <Section baby={baby} />}
+    </RequireBaby>
+  );
 }
