@@ -28,8 +28,9 @@ const SYMPTOM_CURVES: { symptom: CatalogSymptom; weeks: number[]; peak: number }
   { symptom: 'heartburn', weeks: [17, 33, 60], peak: 1 },
   { symptom: 'back_pain', weeks: [17, 36, 60], peak: 0.9 },
   { symptom: 'fatigue', weeks: [23, 34, 60], peak: 1 },
-  { symptom: 'leg_cramps', weeks: [21, 29, 44], peak: 0.3 },
-  { symptom: 'insomnia', weeks: [22, 38, 60], peak: 0.7 },
+  { symptom: 'leg_cramps', weeks: [20, 27, 28], peak: 0.55 },
+  { symptom: 'insomnia', weeks: [25, 29, 70], peak: 0.85 },
+  { symptom: 'pelvic_pain', weeks: [27.5, 28, 70], peak: 0.6 },
   { symptom: 'swollen_feet', weeks: [25, 37, 60], peak: 0.8 },
 ];
 

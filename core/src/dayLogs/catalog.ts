@@ -66,6 +66,11 @@ export function isCatalogSymptom(symptom: string): symptom is CatalogSymptom {
   return CATALOG_SYMPTOM_SET.has(symptom);
 }
 
+/** An urgent symptom is a warning sign at any strength, so it is logged without a severity. */
+export function isUrgentSymptom(symptom: string): boolean {
+  return isCatalogSymptom(symptom) && CATALOG[symptom].group === 'urgent';
+}
+
 /** A user's own symptom is offered in every stage. */
 export function isSymptomOffered(symptom: string, stage: LogStage): boolean {
   return !isCatalogSymptom(symptom) || CATALOG[symptom].stages.includes(stage);

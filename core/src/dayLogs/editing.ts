@@ -1,6 +1,7 @@
 import { groupBy, sortBy } from 'es-toolkit';
 import { deriveRecordId } from '../records/ids';
 import type { CalendarDate } from '../time';
+import { isUrgentSymptom } from './catalog';
 import { copyFieldValues, listChangedKeys, readFieldValues, writeFieldValues } from './fieldValues';
 import type { DayLog, DayLogDraft, Severity } from './schemas';
 
@@ -30,17 +31,17 @@ export function removeSymptom<Log extends LoggedSymptoms>(logged: Log, symptom: 
   };
 }
 
-/** `severity` defaults to the logged one, or to mild. */
+/** `severity` defaults to the logged one, or to mild unless `symptom` is urgent. */
 export function setSymptom<Log extends LoggedSymptoms>(
   logged: Log,
   symptom: string,
-  severity = getSeverity(logged, symptom) ?? 'mild',
+  severity = getSeverity(logged, symptom) ?? (isUrgentSymptom(symptom) ? undefined : 'mild'),
 ): Log {
   const { severities = [] } = removeSymptom(logged, symptom);
   return {
     ...logged,
     symptoms: [...new Set([...logged.symptoms, symptom])],
-    severities: [...severities, { symptom, severity }],
+    severities: severity === undefined ? severities : [...severities, { symptom, severity }],
   };
 }
 

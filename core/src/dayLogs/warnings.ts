@@ -1,6 +1,11 @@
 import { sortBy } from 'es-toolkit';
 import { TERM_START_DAYS } from '../pregnancy/gestation';
-import { isCatalogSymptom, listGroupSymptoms, type CatalogSymptom } from './catalog';
+import {
+  isCatalogSymptom,
+  isSymptomOffered,
+  isUrgentSymptom,
+  type CatalogSymptom,
+} from './catalog';
 import { getSeverity, type LoggedSymptoms } from './editing';
 import type { Flow, Severity } from './schemas';
 import type { LogContext, LogStage } from './stage';
@@ -57,7 +62,7 @@ function getSymptomUrgency(
   if (EMERGENCY_SYMPTOMS.includes(symptom)) {
     return 'emergency';
   }
-  if (listGroupSymptoms('urgent', context.stage).includes(symptom)) {
+  if (isUrgentSymptom(symptom) && isSymptomOffered(symptom, context.stage)) {
     return 'now';
   }
   const rule = SEVERITY_RULES[symptom];

@@ -7,6 +7,7 @@ export default {
   flow: { none: 'None', spotting: 'Spotting', light: 'Light', medium: 'Medium', heavy: 'Heavy' },
   symptoms: 'Symptoms',
   showAllSymptoms: 'More symptoms',
+  showFewerSymptoms: 'Fewer symptoms',
   tooManySymptoms: 'A day can have up to {{max}} symptoms.',
   severityOf: '{{symptom}} strength',
   group: {

@@ -157,10 +157,9 @@ export default {
       chest: 'Chest pain or trouble breathing',
       fainting: 'Fainting or a seizure',
       harm: 'Thoughts of harming yourself or your baby',
-      severePressure:
-        'Blood pressure with a top number of 160 or more, or a bottom number of 110 or more',
+      severePressure: 'Blood pressure of 160/110 or higher (either number)',
       movement: 'Your baby moving less, differently or not at all',
-      bleeding: 'Any bleeding, or fluid leaking from your vagina',
+      bleeding: 'Any vaginal bleeding or leaking fluid',
       pretermLabor: 'Regular tightenings, cramps or pelvic pressure before 37 weeks',
       heavyBleeding: 'Heavy bleeding, or discharge that smells bad',
       headache: 'A headache that’s severe, won’t go away or gets worse',
@@ -172,8 +171,7 @@ export default {
       limb: 'A swollen, red or painful leg or arm',
       heart: 'A racing heart',
       exhaustion: 'Exhaustion far beyond your usual tiredness',
-      highPressure:
-        'Blood pressure with a top number of 140 or more, or a bottom number of 90 or more',
+      highPressure: 'Blood pressure of 140/90 or higher (either number)',
       nausea: 'Nausea that makes it hard to eat or drink',
       itching: 'Itching that’s more than mild, especially on your hands or feet',
       noMovement: 'No movements felt yet by 24 weeks',

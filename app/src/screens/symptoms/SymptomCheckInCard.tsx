@@ -22,7 +22,7 @@ function CheckIn({ pregnancy, today }: { pregnancy: Pregnancy; today: CalendarDa
   async function handleChipPress(symptom: string) {
     if (dayLog.symptoms.includes(symptom)) {
       await clearSymptom(symptom);
-    } else if (await logSymptom(symptom, 'mild')) {
+    } else if (await logSymptom(symptom)) {
       setLastLoggedSymptom(symptom);
     }
   }

@@ -24,6 +24,13 @@ test('a symptom starts mild, keeps its severity when added again, and toggles of
   expect(isDayLogEmpty(toggleSymptom(dayLog, 'nausea'))).toBe(true);
 });
 
+test('an urgent symptom is not labeled mild by default', () => {
+  expect(toggleSymptom(EMPTY_LOG, 'chest_pain')).toMatchObject({
+    symptoms: ['chest_pain'],
+    severities: [],
+  });
+});
+
 test('only the edited fields and symptoms overwrite a version that synced meanwhile', () => {
   const opened = { ...EMPTY_LOG, symptoms: ['nausea', 'cramps'], mood: 3, energy: 3 };
   const edited = { ...opened, symptoms: ['nausea', 'fatigue'], mood: undefined };

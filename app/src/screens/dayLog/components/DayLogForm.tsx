@@ -35,7 +35,7 @@ export function DayLogForm({ date, storedLog }: DayLogFormProps) {
   const pregnancies = useRecords('pregnancies');
   const context = getLogContext(pregnancies, date);
   const [openedLog] = useState(() => storedLog ?? createEmptyDayLog(userId, date));
-  const { choices, addCustomSymptom } = useSymptomChoices(openedLog, context);
+  const choices = useSymptomChoices(openedLog, context);
   const form = useDayLogForm(openedLog, choices.customSymptoms);
   const updateDayLog = useUpdateDayLog(date);
   const { stage, gestation } = context;
@@ -60,12 +60,7 @@ export function DayLogForm({ date, storedLog }: DayLogFormProps) {
         (() => updateDayLog((current) => ({ ...current, deleted: true }), t('deleted')))
       }>
       {stage !== 'pregnancy' && flowField}
-      <SymptomsField
-        form={form}
-        stage={stage}
-        choices={choices}
-        onAddCustomSymptom={addCustomSymptom}
-      />
+      <SymptomsField form={form} stage={stage} choices={choices} />
       {stage === 'pregnancy' && flowField}
       <ListPanel>
         {SCORE_NAMES.map((name) => (

@@ -12,8 +12,9 @@ import {
 } from '@moonwren/core';
 import { difference, intersection, uniq } from 'es-toolkit';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, ChipRow, Column, FieldFrame, Notice, Panel } from '@components/ui';
 import { SeverityControl } from '@screens/symptoms/components/SeverityControl';
@@ -59,17 +60,18 @@ interface SymptomsFieldProps {
   form: DayLogFormState;
   stage: LogStage;
   choices: SymptomChoices;
-  onAddCustomSymptom(symptom: string): void;
 }
 
-export function SymptomsField({ form, stage, choices, onAddCustomSymptom }: SymptomsFieldProps) {
+export function SymptomsField({ form, stage, choices }: SymptomsFieldProps) {
   const { t } = useTranslation('dayLog');
-  const [isExpanded, setIsExpanded] = useState(false);
   const { control } = form;
-  const { field: symptomsField, fieldState } = useController({ control, name: 'symptoms' });
+  const { errors } = useFormState({ control, name: ['symptoms', 'typedSymptom'] });
+  const [isExpansionRequested, setIsExpansionRequested] = useState(false);
+  const isExpanded = isExpansionRequested || errors.typedSymptom !== undefined;
+  const { field: symptomsField } = useController({ control, name: 'symptoms' });
   const { field: severitiesField } = useController({ control, name: 'severities' });
   const logged = { symptoms: symptomsField.value, severities: severitiesField.value };
-  const { primarySymptoms, customSymptoms } = choices;
+  const { primarySymptoms, customSymptoms, appendSymptoms } = choices;
 
   function setLogged({ symptoms, severities = [] }: LoggedSymptoms) {
     symptomsField.onChange(symptoms);
@@ -78,9 +80,14 @@ export function SymptomsField({ form, stage, choices, onAddCustomSymptom }: Symp
 
   function addTypedSymptom(symptom: string) {
     if (!isCatalogSymptom(symptom) || !isSymptomOffered(symptom, stage)) {
-      onAddCustomSymptom(symptom);
+      appendSymptoms('customSymptoms', [symptom]);
     }
     setLogged(setSymptom(logged, symptom));
+  }
+
+  function toggleGroups() {
+    appendSymptoms('primarySymptoms', logged.symptoms);
+    setIsExpansionRequested(!isExpanded);
   }
 
   function renderGroup(label: string, groupSymptoms: readonly string[]) {
@@ -102,7 +109,13 @@ export function SymptomsField({ form, stage, choices, onAddCustomSymptom }: Symp
         logged={logged}
         onChange={setLogged}
       />
-      {isExpanded ? (
+      <ActionButton
+        label={t(isExpanded ? 'showFewerSymptoms' : 'showAllSymptoms')}
+        icon={isExpanded ? ChevronUp : ChevronDown}
+        aria-expanded={isExpanded}
+        onPress={toggleGroups}
+      />
+      {isExpanded && (
         <>
           {SYMPTOM_GROUPS.map((group) =>
             renderGroup(t(`group.${group}`), listGroupSymptoms(group, stage)),
@@ -110,14 +123,8 @@ export function SymptomsField({ form, stage, choices, onAddCustomSymptom }: Symp
           {renderGroup(t('group.custom'), customSymptoms)}
           <CustomSymptomField form={form} customSymptoms={customSymptoms} onAdd={addTypedSymptom} />
         </>
-      ) : (
-        <ActionButton
-          label={t('showAllSymptoms')}
-          icon={ChevronDown}
-          onPress={() => setIsExpanded(true)}
-        />
       )}
-      {fieldState.invalid && (
+      {errors.symptoms && (
         <Notice accent="danger" message={t('tooManySymptoms', { max: MAX_SYMPTOM_COUNT })} />
       )}
     </Panel>

@@ -14,16 +14,23 @@ const SUGGESTION_COUNT = 8;
 /** A custom symptom is offered while it is in one of this many latest logs. */
 const CUSTOM_SYMPTOM_LOG_COUNT = 365;
 
-export interface SymptomChoices {
-  /** The suggestions, then whatever else the log held when it was opened. */
+interface SymptomLists {
+  /** Shown while the groups are collapsed: the suggestions, then any other logged symptom. */
   primarySymptoms: readonly string[];
   customSymptoms: readonly string[];
 }
 
+export interface SymptomChoices extends SymptomLists {
+  appendSymptoms(listName: keyof SymptomLists, symptoms: readonly string[]): void;
+}
+
 /** Reads the history once, so that a sync cannot reorder the chips of an open form. */
-export function useSymptomChoices({ date, symptoms }: DayLogDraft, context: LogContext) {
+export function useSymptomChoices(
+  { date, symptoms }: DayLogDraft,
+  context: LogContext,
+): SymptomChoices {
   const { database } = useSession();
-  const [choices, setChoices] = useState((): SymptomChoices => {
+  const [lists, setLists] = useState((): SymptomLists => {
     const from = addDays(date, -RECENT_SYMPTOM_DAY_COUNT);
     const dayLogs = database.queryRecords('dayLogs', { from, to: date });
     const suggestions = suggestSymptoms({ dayLogs, date, context, count: SUGGESTION_COUNT });
@@ -34,9 +41,9 @@ export function useSymptomChoices({ date, symptoms }: DayLogDraft, context: LogC
     };
   });
 
-  function addCustomSymptom(symptom: string) {
-    setChoices({ ...choices, customSymptoms: union(choices.customSymptoms, [symptom]) });
-  }
-
-  return { choices, addCustomSymptom };
+  return {
+    ...lists,
+    appendSymptoms: (listName, addedSymptoms) =>
+      setLists({ ...lists, [listName]: union(lists[listName], addedSymptoms) }),
+  };
 }

@@ -14,7 +14,7 @@ import { i18n } from '@i18n/i18n';
 import { joinDetails } from '@i18n/joinDetails';
 import { getSymptomLabel } from '../symptomLabels';
 
-function describeDayLog(dayLog: DayLog): string {
+function describeScores(dayLog: DayLog): string {
   const scores = SCORE_NAMES.map(
     (name) =>
       dayLog[name] !== undefined &&
@@ -24,11 +24,14 @@ function describeDayLog(dayLog: DayLog): string {
         max: SCORE_RANGE.max,
       }),
   );
+  return joinDetails(...scores);
+}
+
+function describeSymptoms(dayLog: DayLog): string {
   return (
     joinDetails(
       dayLog.flow !== 'none' && i18n.t(`symptoms:bleeding.${dayLog.flow}`),
       dayLog.symptoms.map(getSymptomLabel).join(', '),
-      ...scores,
     ) || i18n.t('symptoms:history.noSymptoms')
   );
 }
@@ -44,6 +47,7 @@ export function DayLogRow({ dayLog, dueDate, symptom }: DayLogRowProps) {
   const { t } = useTranslation('symptoms');
   const navigation = useNavigation();
   const { date, note } = dayLog;
+  const scores = symptom === undefined && describeScores(dayLog);
   const severity = symptom === undefined ? undefined : getSeverity(dayLog, symptom);
   return (
     <ListRow
@@ -51,9 +55,14 @@ export function DayLogRow({ dayLog, dueDate, symptom }: DayLogRowProps) {
         formatCalendarDate(date),
         t('week', { week: getGestation(dueDate, date).week }),
       )}
-      summary={symptom === undefined ? describeDayLog(dayLog) : undefined}
+      summary={symptom === undefined ? describeSymptoms(dayLog) : undefined}
       value={severity && t(`severity.${severity}`)}
       onPress={() => navigation.navigate('DayLog', { date })}>
+      {scores ? (
+        <Typography variant="small" tone="textMuted">
+          {scores}
+        </Typography>
+      ) : null}
       {note ? (
         <Typography variant="detail" tone="textMuted" numberOfLines={2}>
           {t('history.note', { note })}

@@ -1,4 +1,4 @@
-import { SEVERITIES, type Severity } from '@moonwren/core';
+import { isUrgentSymptom, SEVERITIES, type Severity } from '@moonwren/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row, SegmentedControl, Typography } from '@components/ui';
@@ -16,6 +16,9 @@ interface SeverityControlProps {
 
 export function SeverityControl({ symptom, severity, onChange }: SeverityControlProps) {
   const { t } = useTranslation(['symptoms', 'dayLog']);
+  if (isUrgentSymptom(symptom)) {
+    return null;
+  }
   const label = getSymptomLabel(symptom);
   return (
     <Row gap="tiny" wrap>

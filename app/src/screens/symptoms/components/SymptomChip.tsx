@@ -1,26 +1,28 @@
-import { getSeverity, getSeverityLevel, SEVERITIES, type LoggedSymptoms } from '@moonwren/core';
-import Plus from 'lucide-react-native/icons/plus';
+import {
+  getSeverity,
+  getSeverityLevel,
+  isUrgentSymptom,
+  SEVERITIES,
+  type LoggedSymptoms,
+  type Severity,
+} from '@moonwren/core';
 import { View } from 'react-native';
-import { Chip, Glyph } from '@components/ui';
-import { SIZE, SPACE } from '@theme/metrics';
+import { Chip } from '@components/ui';
+import { CORNER, SPACE } from '@theme/metrics';
 import { createThemedStyles } from '@theme/PaletteContext';
 import { describeSymptom, getSymptomLabel } from '../symptomLabels';
 
-const BAR_HEIGHT_STEP = 4.5;
-const INACTIVE_BAR_OPACITY = 0.25;
+const METER_HEIGHT = 3;
+const INACTIVE_SEGMENT_OPACITY = 0.25;
 
-function SeverityBars({ level }: { level: number }) {
+function SeverityMeter({ severity }: { severity: Severity }) {
   const styles = useStyles();
   return (
-    <View style={styles.bars}>
-      {SEVERITIES.map(getSeverityLevel).map((barLevel) => (
+    <View style={styles.meter}>
+      {SEVERITIES.map((key, index) => (
         <View
-          key={barLevel}
-          style={[
-            styles.bar,
-            { height: barLevel * BAR_HEIGHT_STEP },
-            barLevel > level && styles.inactiveBar,
-          ]}
+          key={key}
+          style={[styles.segment, index >= getSeverityLevel(severity) && styles.inactiveSegment]}
         />
       ))}
     </View>
@@ -33,39 +35,37 @@ interface SymptomChipProps {
   onPress(): unknown;
 }
 
-/** The severity replaces an icon of the same width, so selecting a chip never rewraps its row. */
+/** The severity meter takes no width, so selecting a chip never rewraps its row. */
 export function SymptomChip({ symptom, logged, onPress }: SymptomChipProps) {
-  const isSelected = logged.symptoms.includes(symptom);
   const severity = getSeverity(logged, symptom);
   return (
     <Chip
       label={getSymptomLabel(symptom)}
       aria-label={describeSymptom(symptom, severity)}
-      isSelected={isSelected}
+      isSelected={logged.symptoms.includes(symptom)}
+      accent={isUrgentSymptom(symptom) ? 'danger' : 'brand'}
       repeatable={false}
-      leading={
-        isSelected ? (
-          <SeverityBars level={getSeverityLevel(severity)} />
-        ) : (
-          <Glyph icon={Plus} tone="textMuted" size={SIZE.smallIcon} />
-        )
-      }
+      leading={severity && <SeverityMeter severity={severity} />}
       onPress={onPress}
     />
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  bars: {
-    width: SIZE.smallIcon,
+  meter: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: METER_HEIGHT,
     flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
+    justifyContent: 'center',
+    gap: METER_HEIGHT,
   },
-  bar: {
-    width: SPACE.tiny,
-    borderRadius: SIZE.outline,
+  segment: {
+    width: SPACE.small,
+    height: METER_HEIGHT,
+    borderRadius: CORNER.round,
     backgroundColor: palette.accents.brand.color,
   },
-  inactiveBar: { opacity: INACTIVE_BAR_OPACITY },
+  inactiveSegment: { opacity: INACTIVE_SEGMENT_OPACITY },
 }));

@@ -82,11 +82,11 @@ export function SymptomHeatMap({
   const visibleSymptoms = isExpanded ? symptoms : symptoms.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <Panel title={t('heatMap.title')}>
-      <Column gap="none">
+      <Column gap="tiny">
+        <WeekAxis weeks={rowProps.weeks} />
         {visibleSymptoms.map((summary) => (
           <HeatMapRow key={summary.symptom} {...summary} {...rowProps} />
         ))}
-        <WeekAxis weeks={rowProps.weeks} />
       </Column>
       <HeatMapLegend hasGaps={rowProps.weeks.some(({ loggedDayCount }) => loggedDayCount === 0)} />
       {visibleSymptoms.length < symptoms.length && (
@@ -100,5 +100,5 @@ export function SymptomHeatMap({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: SIZE.target, gap: SPACE.tiny, paddingVertical: SPACE.tiny },
+  row: { minHeight: SIZE.target, gap: SPACE.tiny, paddingTop: SPACE.tiny },
 });

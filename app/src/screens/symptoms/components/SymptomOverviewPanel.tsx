@@ -27,7 +27,9 @@ interface SymptomOverviewPanelProps {
 
 export function SymptomOverviewPanel({ summary, weeks, dueDate }: SymptomOverviewPanelProps) {
   const { t } = useTranslation('symptoms');
-  const { symptom, dayCount, firstDate, lastDate } = summary;
+  const { symptom, dayCount, firstDate, lastDate, peakSeverity } = summary;
+  // A symptom that never had a severity is one series, which has no legend.
+  const severities = peakSeverity === undefined ? SEVERITIES.slice(0, 1) : SEVERITIES;
   return (
     <Panel>
       <FigureRow
@@ -51,10 +53,10 @@ export function SymptomOverviewPanel({ summary, weeks, dueDate }: SymptomOvervie
           const dayCounts = findSymptomSummary(week, symptom)?.dayCountBySeverity;
           return {
             label: String(week.week),
-            values: SEVERITIES.map((severity) => dayCounts?.[severity] ?? 0),
+            values: severities.map((severity) => dayCounts?.[severity] ?? 0),
           };
         })}
-        series={SEVERITIES.map((severity) => ({
+        series={severities.map((severity) => ({
           label: t(`severity.${severity}`),
           ...SEVERITY_STYLES[severity],
         }))}

@@ -2,6 +2,7 @@ import {
   addDays,
   findDayLogWarnings,
   getLogContext,
+  getSeverity,
   hasPersistentLowMood,
   isDayLogEmpty,
   LOW_MOOD_WINDOW_DAYS,
@@ -39,11 +40,12 @@ export function useCheckIn(pregnancy: Pregnancy, today: CalendarDate) {
     dayLog.symptoms,
   );
 
-  function logSymptom(symptom: string, severity: Severity) {
+  function logSymptom(symptom: string, severity?: Severity) {
     setPinnedSymptoms(offeredSymptoms);
-    // The card's notice can be below the fold, so the toast repeats it.
-    const [warning] = findDayLogWarnings(setSymptom(EMPTY_CONTENT, symptom, severity), context);
-    const description = describeSymptom(symptom, severity);
+    const entry = setSymptom(EMPTY_CONTENT, symptom, severity);
+    // The card's notice can be outside the viewport, so the toast repeats it.
+    const [warning] = findDayLogWarnings(entry, context);
+    const description = describeSymptom(symptom, getSeverity(entry, symptom));
     return updateDayLog(
       (current) => setSymptom(current, symptom, severity),
       warning ? t(`call.${warning.urgency}`) : t('checkIn.logged', { symptom: description }),
