@@ -21,7 +21,8 @@ const test = buildTest.extend({
 
 test.use({ viewport: { width: 1280, height: 900 } });
 
-test('the dev panel shows sign-in codes and signs in a test login', async ({ page, server }) => {
+test('the dev panel shows codes, signs in a test login and resets it', async ({ page, server }) => {
+  test.slow();
   const app = page.getByTitle('Moonwren app').contentFrame();
   await page.goto('/', { waitUntil: 'commit' });
   await app.getByRole('button', { name: 'Get started' }).click({ timeout: COMPILE_TIMEOUT_MS });
@@ -38,6 +39,16 @@ test('the dev panel shows sign-in codes and signs in a test login', async ({ pag
   });
   await expect(testLogin).toContainText('Signed in');
   await expectAccessible(page);
+
+  const previousUser = await server.admin.findAccount('baby@moonwren.test');
+  page.once('dialog', (dialog) => dialog.accept());
+  const restart = page.waitForEvent('framenavigated', { timeout: COMPILE_TIMEOUT_MS });
+  await page.getByRole('button', { name: 'Reset sample data' }).click();
+  await restart;
+  await app.getByRole('tab', { name: 'Today' }).waitFor({ timeout: COMPILE_TIMEOUT_MS });
+  await expect(testLogin).toContainText('Signed in');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  expect((await server.admin.findAccount('baby@moonwren.test'))?.id).not.toBe(previousUser?.id);
 
   await page.setViewportSize(SMALL_PHONE_VIEWPORT);
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible({

@@ -11,7 +11,18 @@ import { TestLoginsSection } from './TestLoginsSection';
 export function PreviewPage() {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [device, setDevice] = useState<BrowserDeviceControls>();
-  const restartApp = () => frameRef.current?.contentWindow?.location.reload();
+  // During a restart, `device` belongs to the unloaded page and must not be operated.
+  const [isRestarting, setIsRestarting] = useState(false);
+
+  function restartApp(): void {
+    setIsRestarting(true);
+    frameRef.current?.contentWindow?.location.reload();
+  }
+
+  function connectDevice(): void {
+    setDevice(frameRef.current?.contentWindow?.previewDevice);
+    setIsRestarting(false);
+  }
 
   return (
     <div className="preview">
@@ -20,7 +31,7 @@ export function PreviewPage() {
           ref={frameRef}
           title="Moonwren app"
           src={STANDALONE_APP_PATH}
-          onLoad={({ currentTarget }) => setDevice(currentTarget.contentWindow?.previewDevice)}
+          onLoad={connectDevice}
         />
       </main>
       <aside className="panel" aria-label="Dev panel">
@@ -42,7 +53,7 @@ export function PreviewPage() {
               <TestLoginsSection device={device} restartApp={restartApp} />
               <MailboxSection />
             </div>
-            <div>
+            <div inert={isRestarting}>
               <DeviceSection device={device} restartApp={restartApp} />
               <NotificationsSection device={device} />
               <SharedSection device={device} />

@@ -13,29 +13,24 @@ export function TestLoginsSection({ device, restartApp }: DeviceSectionProps) {
     queryFn: async () => (await axios.get<User[]>(DEV_ROUTES.testLogins)).data,
   });
   const signedInEmail = users.data?.find(({ id }) => id === userId)?.email;
-
-  function restartSignedOut(): void {
-    device.store.setState({ credentials: undefined, notifications: [] });
-    restartApp();
-  }
+  const signedInLogin = TEST_LOGINS.find(({ name }) => getTestLoginEmail(name) === signedInEmail);
 
   const signIn = useMutation({
     mutationFn: (name: TestLoginName) =>
       axios.post<VerifyResponse>(`${DEV_ROUTES.testLogins}/${name}`),
     onSuccess: ({ data }) => {
       localStorage.setItem(PENDING_SIGN_IN_KEY, JSON.stringify(data));
-      restartSignedOut();
+      restartApp();
     },
   });
-  const reset = useMutation({
-    mutationFn: () => axios.put(DEV_ROUTES.testLogins),
-    onMutate: () => signedInEmail && restartSignedOut(),
-  });
+  const reset = useMutation({ mutationFn: () => axios.put(DEV_ROUTES.testLogins) });
 
   function confirmReset(): void {
     // eslint-disable-next-line no-alert -- The panel is a web page, where confirm() works.
     if (confirm('Delete everything in the test logins and create sample data that ends now?')) {
-      reset.mutate();
+      reset.mutate(undefined, {
+        onSuccess: () => signedInLogin && signIn.mutate(signedInLogin.name),
+      });
     }
   }
 

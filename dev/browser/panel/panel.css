@@ -158,7 +158,7 @@ strong {
 }
 
 .card {
-  max-height: 400px;
+  max-height: 440px;
   overflow-y: auto;
   border-radius: 14px;
   background: var(--card);
