@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { NODE_MODULES, REPOSITORY_ROOT } from './paths';
 import { runCommand } from './runCommand';
@@ -7,6 +8,8 @@ import { runCommand } from './runCommand';
 const MAX_BUNDLE_BYTES = 4_500_000;
 /** Constant, since the URL is part of Metro's cache key. */
 const API_URL = 'https://api.moonwren.invalid';
+/** Two platforms are bundled at once. */
+const WORKER_COUNT = Math.ceil(availableParallelism() / 2);
 
 const HERMESC_FILES: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -45,6 +48,7 @@ export async function checkReleaseBundle(
       `--platform=${platform}`,
       '--dev=false',
       '--entry-file=index.js',
+      `--max-workers=${WORKER_COUNT}`,
       `--bundle-output=${bundleFile}`,
       `--sourcemap-output=${sourceMapFile}`,
     ],
@@ -63,6 +67,7 @@ export async function checkReleaseBundle(
     NODE_MODULES,
     `hermes-compiler/hermesc/${HERMESC_FILES[process.platform]}`,
   );
+  // Optimization takes six times as long, and this bytecode is never run.
   await runCommand(hermesc, ['-emit-binary', '-w', '-O0', '-out', `${bundleFile}.hbc`, bundleFile]);
   return bundle.length;
 }
