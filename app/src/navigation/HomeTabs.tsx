@@ -1,7 +1,9 @@
 import type { Mode } from '@moonwren/core';
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
+import { LoadingView } from '@components/ui';
 import { useUserSetting } from '@hooks/useUserSetting';
+import { i18n } from '@i18n/i18n';
 import { BabyTodayScreen } from '@screens/babyCare/BabyTodayScreen';
 import { BabyInsightsScreen } from '@screens/babyInsights/BabyInsightsScreen';
 import { CycleCalendarScreen } from '@screens/cycle/CycleCalendarScreen';
@@ -36,8 +38,13 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export function HomeRoute() {
   const mode = useUserSetting('mode');
+  // Every user record has `nightMode`; the record is missing only while it is being refetched.
+  const hasUserRecord = useUserSetting('nightMode') !== undefined;
   useInviteRedirect();
   useNotificationPresses();
+  if (!hasUserRecord) {
+    return <LoadingView message={i18n.t('restoring')} />;
+  }
   if (mode === undefined) {
     return <ChooseModeScreen />;
   }

@@ -5,6 +5,7 @@ import {
   type ValidationResult,
 } from '@moonwren/core';
 import { isPlainObject, mapValues, omitBy } from 'es-toolkit';
+import { useEffect } from 'react';
 import {
   get,
   set,
@@ -35,7 +36,7 @@ export function useValidatedForm<Values extends FieldValues, Output = Values>(
   defaultValues: Partial<Values>,
   validate: (values: Partial<Values>) => ValidationResult<Output>,
 ): UseFormReturn<Values, unknown, Output> {
-  return useForm<Values, unknown, Output>({
+  const form = useForm<Values, unknown, Output>({
     defaultValues: defaultValues as DefaultValues<Values>,
     resolver: (values) => {
       const result = validate(omitEmptyFields(values) as Partial<Values>);
@@ -50,6 +51,21 @@ export function useValidatedForm<Values extends FieldValues, Output = Values>(
       return { values: {}, errors };
     },
   });
+
+  // react-hook-form updates only the changed field's error, but a rule can span several fields.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type, isSubmitted }) => {
+          if (type === 'change' && isSubmitted) {
+            void form.trigger();
+          }
+        },
+      }),
+    [form],
+  );
+  return form;
 }
 
 /** Validates `draft` as a record of `collection`, keeping any field that a newer app added. */

@@ -9,6 +9,7 @@ export default {
   edit: 'Edit',
   loading: 'Loading',
   openSettings: 'Open settings',
+  restoring: 'Restoring your logs. This needs a connection.',
   retry: 'Try again',
   save: 'Save',
   share: 'Share',
