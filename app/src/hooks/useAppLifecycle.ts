@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 import { refreshNotifications } from '@services/notifications/refreshNotifications';
 import { startPhotoTransfers } from '@services/photos/photoTransfers';
+import { startReceiptDelivery } from '@services/purchases';
 import { subscribeToRecords } from '@services/subscribeToRecords';
 import { refreshClocks } from '@store/clock';
 import { invalidatePermissions, usePermissionRevision } from '@store/permissionStore';
@@ -51,6 +52,7 @@ export function useAppLifecycle(): void {
         scheduleRefresh();
       }),
       startPhotoTransfers(services, session),
+      startReceiptDelivery(services, session),
       scheduleRefresh.cancel,
       clearToast,
     ];
