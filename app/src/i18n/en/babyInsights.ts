@@ -1,13 +1,13 @@
 export default {
   title: 'Insights',
   range: 'Time range',
-  averageOf_one: 'Average of {{count}} full day',
-  averageOf_other: 'Average of {{count}} full days',
+  averageOf_one: 'Average of {{count}} day',
+  averageOf_other: 'Average of {{count}} days',
   noAverage: 'Averages start tomorrow',
   perDay: 'a day',
   today: 'today',
   chartSummary:
-    '{{title}} for each of the last {{count}} days: from {{min}} to {{max}} on a full day, and {{today}} today.',
+    '{{title}} for each of the last {{count}} days: from {{min}} to {{max}} on earlier days, and {{today}} today.',
   firstDaySummary: '{{title}} for each of the last {{count}} days: {{today}} today.',
   feeds: {
     title: 'Feeds',
@@ -42,8 +42,9 @@ export default {
   },
   nap: {
     title: 'Next nap',
+    nightTitle: 'Next sleep',
     basis: 'Usually after {{duration}} awake',
-    passed: 'The usual window has passed',
+    passed: 'Any time now',
     asleep: 'Asleep now. Shows after waking.',
     needsSleeps: 'Shows once 5 sleeps are logged within 3 days',
     needsDaytimeWake: 'Shows after the next daytime waking',

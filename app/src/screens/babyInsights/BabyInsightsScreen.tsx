@@ -58,10 +58,10 @@ function TrendCards(props: TrendProps) {
   );
 }
 
-function BabyInsights({ baby }: { baby: Baby }) {
+export function BabyInsightsScreen() {
   const { t } = useTranslation('babyInsights');
   const [dayCount, setDayCount] = useState<TrendDayCount>(TREND_DAY_COUNTS[0]);
-  return (
+  const renderScreen = (baby: Baby) => (
     <Screen
       kind="tab"
       title={t('title')}
@@ -74,13 +74,5 @@ function BabyInsights({ baby }: { baby: Baby }) {
       <TrendCards babyId={baby.id} dayCount={dayCount} />
     </Screen>
   );
-}
-
-export function BabyInsightsScreen() {
-  const { t } = useTranslation('babyInsights');
-  return (
-    <RequireBaby kind="tab" title={t('title')}>
-      {(baby) => <BabyInsights baby={baby} />}
-    </RequireBaby>
-  );
+  return <RequireBaby title={t('title')}>{renderScreen}</RequireBaby>;
 }

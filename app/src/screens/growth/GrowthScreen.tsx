@@ -53,11 +53,11 @@ function GrowthHistory({ baby, measure }: { baby: Baby; measure: GrowthMeasure }
   );
 }
 
-function Growth({ baby }: { baby: Baby }) {
+export function GrowthScreen() {
   const { t } = useTranslation('growth');
   const navigation = useNavigation();
   const [measure, setMeasure] = useState<GrowthMeasure>('weight');
-  return (
+  const renderScreen = (baby: Baby) => (
     <Screen
       title={t('title')}
       accessory={<BabySwitcherButton baby={baby} />}
@@ -82,13 +82,9 @@ function Growth({ baby }: { baby: Baby }) {
       <GrowthHistory baby={baby} measure={measure} />
     </Screen>
   );
-}
-
-export function GrowthScreen() {
-  const { t } = useTranslation('growth');
   return (
     <RequireBaby kind="pushed" title={t('title')}>
-      {(baby) => <Growth baby={baby} />}
+      {renderScreen}
     </RequireBaby>
   );
 }

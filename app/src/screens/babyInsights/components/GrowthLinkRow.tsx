@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@components/ui';
 import { useBabyEvents } from '@hooks/useRecords';
 import { useUnits } from '@hooks/useUser';
+import { formatBabyWeight } from '@i18n/formatQuantity';
 import { joinDetails } from '@i18n/joinDetails';
 import { formatMeasurement, formatPercentile } from '@screens/growth/formatGrowth';
 
@@ -17,7 +18,9 @@ export function GrowthLinkRow({ baby }: { baby: Baby }) {
   const [measurement] = events.flatMap(listMeasurements);
   const summary = measurement
     ? joinDetails(
-        formatMeasurement(measurement, units),
+        measurement.measure === 'weight'
+          ? formatBabyWeight(measurement.value, units)
+          : formatMeasurement(measurement, units),
         ...listGrowthPoints(baby, measurement.measure, events).map(formatPercentile),
       )
     : t('empty');

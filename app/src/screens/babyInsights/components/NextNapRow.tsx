@@ -2,6 +2,7 @@ import {
   addDays,
   getElapsedMs,
   isNapPredictionRelevant,
+  isNightTime,
   isRunningTimer,
   NAP_HISTORY_DAYS,
   predictNextNap,
@@ -10,12 +11,11 @@ import {
 } from '@moonwren/core';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '@components/ui';
+import { ListRow, Typography } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { useBabyEvents } from '@hooks/useRecords';
 import { formatDuration } from '@i18n/formatDuration';
 import { formatClockRange } from '@i18n/formatTime';
-import { joinDetails } from '@i18n/joinDetails';
 
 export function NextNapRow({ babyId }: { babyId: string }) {
   const { t } = useTranslation('babyInsights', { keyPrefix: 'nap' });
@@ -25,25 +25,22 @@ export function NextNapRow({ babyId }: { babyId: string }) {
     types: ['sleep'],
     from: toLocalInstant(addDays(toLocalDate(now), -NAP_HISTORY_DAYS - 1)),
   });
-
-  function describeNextNap(): { window?: string; summary: string } {
-    const prediction = predictNextNap({ events, now });
-    if (prediction === undefined) {
-      return { summary: t(events.some(isRunningTimer) ? 'asleep' : 'needsSleeps') };
-    }
-    if (!isNapPredictionRelevant(prediction, now)) {
-      return { summary: t('needsDaytimeWake') };
-    }
-    const { lastWakeAt, expectedAt, windowStart, windowEnd } = prediction;
-    const duration = formatDuration(getElapsedMs(lastWakeAt, expectedAt));
-    return {
-      window: formatClockRange(windowStart, windowEnd),
-      summary: now > windowEnd ? t('passed') : t('basis', { duration }),
-    };
+  const prediction = predictNextNap({ events, now });
+  if (prediction === undefined || !isNapPredictionRelevant(prediction, now)) {
+    const awakeReason = prediction ? 'needsDaytimeWake' : 'needsSleeps';
+    const summary = t(events.some(isRunningTimer) ? 'asleep' : awakeReason);
+    return <ListRow icon={Moon} accent="sleep" title={t('title')} summary={summary} />;
   }
-
-  const { window, summary } = describeNextNap();
+  const { lastWakeAt, expectedAt, windowStart, windowEnd } = prediction;
   return (
-    <ListRow icon={Moon} accent="sleep" title={joinDetails(t('title'), window)} summary={summary} />
+    <ListRow
+      icon={Moon}
+      accent="sleep"
+      title={t(isNightTime(expectedAt) ? 'nightTitle' : 'title')}
+      summary={now > windowEnd ? t('passed') : formatClockRange(windowStart, windowEnd)}>
+      <Typography variant="small" tone="textSoft">
+        {t('basis', { duration: formatDuration(getElapsedMs(lastWakeAt, expectedAt)) })}
+      </Typography>
+    </ListRow>
   );
 }

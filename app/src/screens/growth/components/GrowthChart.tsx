@@ -28,6 +28,7 @@ export interface GrowthChartProps {
 }
 
 const CHART_HEIGHT = 250;
+const VALUE_TICK_COUNT = 5;
 const LINE_LABEL_WIDTH = 38;
 
 export function GrowthChart({ baby, measure, points }: GrowthChartProps) {
@@ -71,6 +72,7 @@ export function GrowthChart({ baby, measure, points }: GrowthChartProps) {
         yDomain={[Math.min(...values), Math.max(...values)]}
         xTicks={ticks}
         formatTick={(value) => t('format:quantity', { value, unit: getUnitLabel(unit) })}
+        tickCount={VALUE_TICK_COUNT}
         height={CHART_HEIGHT}
         rightMargin={LINE_LABEL_WIDTH}>
         {(area) => (

@@ -44,8 +44,8 @@ export function GrowthOverview(props: GrowthChartProps) {
   const noticeMessage = getNoticeMessage(baby, latest);
   return (
     <Panel style={styles.panel}>
-      <Column gap="none">
-        <Row justify="space-between" wrap style={styles.valueRow}>
+      <Column gap="tiny">
+        <Row justify="space-between" wrap>
           <Typography variant="hero">{formatGrowthValue(measure, latest.value, units)}</Typography>
           {percentile ? <Tag label={percentile} accent="growth" /> : null}
         </Row>
@@ -61,5 +61,4 @@ export function GrowthOverview(props: GrowthChartProps) {
 
 const styles = StyleSheet.create({
   panel: { marginBottom: SPACE.medium },
-  valueRow: { rowGap: 0 },
 });

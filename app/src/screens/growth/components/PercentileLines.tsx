@@ -1,5 +1,5 @@
 import { PERCENTILE_LINES, type PercentileLine } from '@moonwren/core';
-import { range, uniq } from 'es-toolkit';
+import { mean, range, uniq } from 'es-toolkit';
 import { Fragment } from 'react';
 import {
   AxisLabel,
@@ -20,7 +20,6 @@ interface PercentileLinesProps {
 }
 
 const SAMPLE_COUNT = 40;
-const MEDIAN_LINE = 50;
 const BANDS = [
   [3, 97],
   [15, 85],
@@ -31,14 +30,15 @@ export function PercentileLines({ area, endAgeDays, getLineValue }: PercentileLi
   const ages = uniq(
     range(SAMPLE_COUNT + 1).map((index) => Math.round(endAgeDays * (index / SAMPLE_COUNT) ** 2)),
   );
-  const getEndY = (line: PercentileLine) => area.scaleY(getLineValue(endAgeDays, line));
-
-  /** Moves labels away from the median's until they are a text line apart. */
-  function getLabelY(line: PercentileLine): number {
-    const lineOffset = PERCENTILE_LINES.indexOf(MEDIAN_LINE) - PERCENTILE_LINES.indexOf(line);
-    const nearestY = getEndY(MEDIAN_LINE) + lineOffset * MIN_FONT_SIZE;
-    return lineOffset < 0 ? Math.min(getEndY(line), nearestY) : Math.max(getEndY(line), nearestY);
-  }
+  // The lines are almost evenly spaced, so the labels are too, and at least a text line apart.
+  const endPositions = PERCENTILE_LINES.map((line) => area.scaleY(getLineValue(endAgeDays, line)));
+  const gapCount = PERCENTILE_LINES.length - 1;
+  const labelGap = Math.max(
+    MIN_FONT_SIZE,
+    (Math.max(...endPositions) - Math.min(...endPositions)) / gapCount,
+  );
+  const getLabelY = (lineIndex: number) =>
+    mean(endPositions) + (gapCount / 2 - lineIndex) * labelGap + LABEL_BASELINE_OFFSET;
 
   return (
     <>
@@ -50,7 +50,7 @@ export function PercentileLines({ area, endAgeDays, getLineValue }: PercentileLi
           points={ages.map((x) => ({ x, low: getLineValue(x, low), high: getLineValue(x, high) }))}
         />
       ))}
-      {PERCENTILE_LINES.map((line) => (
+      {PERCENTILE_LINES.map((line, lineIndex) => (
         <Fragment key={line}>
           <PlotLine
             area={area}
@@ -58,7 +58,7 @@ export function PercentileLines({ area, endAgeDays, getLineValue }: PercentileLi
             isReference
             points={ages.map((x) => ({ x, y: getLineValue(x, line) }))}
           />
-          <AxisLabel x={area.right + SPACE.small} y={getLabelY(line) + LABEL_BASELINE_OFFSET}>
+          <AxisLabel x={area.right + SPACE.small} y={getLabelY(lineIndex)}>
             {formatPercentileRank(line)}
           </AxisLabel>
         </Fragment>

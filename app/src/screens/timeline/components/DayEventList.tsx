@@ -21,7 +21,7 @@ export function DayEventList({ babyId, date }: { babyId: string; date: CalendarD
   const listRef = useRef<FlashListRef<BabyEvent>>(null);
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
-  }, [babyId, date]);
+  }, [date]);
 
   const day = useDayQuery(babyId, date);
   const today = toLocalDate(day.now);

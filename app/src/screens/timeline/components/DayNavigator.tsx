@@ -13,7 +13,7 @@ import { SIZE, SPACE } from '@theme/metrics';
 import { BabySwitcherButton } from './BabySwitcherButton';
 import { DayPickerSheet } from './DayPickerSheet';
 
-interface DayNavigatorProps {
+export interface DayNavigatorProps {
   baby: Baby;
   date: CalendarDate;
   onChange(date: CalendarDate): void;

@@ -12,11 +12,14 @@ import { usePalette } from '@theme/PaletteContext';
 import { PATTERN_TICK_HOURS, PatternMarks } from './PatternMarks';
 import { formatHour } from '@i18n/formatTime';
 
-const TRACK_HEIGHT = 28;
+const TRACK_HEIGHT = 24;
 const CORNER_RADIUS = 4;
 const MIN_SLEEP_WIDTH = 2;
 const FEED_WIDTH = 4;
-const DIAPER_RADIUS = 4;
+const DIAPER_RADIUS = 3;
+/** Diapers sit below the track, since most are changed within minutes of a feed. */
+const DIAPER_Y = 30;
+const STRIP_HEIGHT = DIAPER_Y + AXIS_LABEL_HEIGHT;
 
 /** One day from midnight to midnight: sleeps as blocks, feeds as bars and diapers as dots. */
 export function DayStrip({ pattern, summary }: { pattern: DayPattern; summary: string }) {
@@ -38,7 +41,7 @@ export function DayStrip({ pattern, summary }: { pattern: DayPattern; summary: s
             getBlockPath(scaleX(hour, FEED_WIDTH / 2) - FEED_WIDTH / 2, FEED_WIDTH),
           )}
           diaperPaths={pattern.diaperHours.map((hour) =>
-            getCirclePath(scaleX(hour, DIAPER_RADIUS), TRACK_HEIGHT / 2, DIAPER_RADIUS),
+            getCirclePath(scaleX(hour, DIAPER_RADIUS), DIAPER_Y, DIAPER_RADIUS),
           )}
         />
         <BottomAxis
@@ -47,14 +50,14 @@ export function DayStrip({ pattern, summary }: { pattern: DayPattern; summary: s
             label: formatHour(hour),
           }))}
           width={width}
-          height={TRACK_HEIGHT + AXIS_LABEL_HEIGHT}
+          height={STRIP_HEIGHT}
         />
       </>
     );
   }
 
   return (
-    <ChartCanvas summary={summary} height={TRACK_HEIGHT + AXIS_LABEL_HEIGHT}>
+    <ChartCanvas summary={summary} height={STRIP_HEIGHT}>
       {renderStrip}
     </ChartCanvas>
   );

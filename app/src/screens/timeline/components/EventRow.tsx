@@ -1,5 +1,6 @@
 import type { BabyEvent } from '@moonwren/core';
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ListRow, Typography } from '@components/ui';
 import { useAuthorLabel } from '@hooks/useAuthorLabel';
 import { useUnits } from '@hooks/useUser';
@@ -9,6 +10,8 @@ import { openEntry } from '@navigation/rootNavigation';
 import { getEventPresentation } from '@screens/entries/presentations';
 
 const NOTE_LINE_COUNT = 2;
+/** Below this window width, at the default text size, the time moves under the summary. */
+const MIN_TIME_COLUMN_WINDOW_WIDTH = 360;
 
 interface EventRowProps {
   event: BabyEvent;
@@ -21,14 +24,23 @@ export const EventRow = memo(function EventRowView({ event, timeLabel }: EventRo
   const units = useUnits();
   const getAuthorLabel = useAuthorLabel();
   const presentation = getEventPresentation(event.type);
+  const summary = joinDetails(presentation.getSummary(event, units), getAuthorLabel(event));
+  const time = timeLabel ?? formatClockTime(event.start);
+  const { width, fontScale } = useWindowDimensions();
+  const hasTimeColumn = width / fontScale >= MIN_TIME_COLUMN_WINDOW_WIDTH;
   return (
     <ListRow
       icon={presentation.icon}
       accent={presentation.category}
       title={presentation.getTitle(event, units)}
-      summary={joinDetails(presentation.getSummary(event, units), getAuthorLabel(event))}
-      value={timeLabel ?? formatClockTime(event.start)}
+      summary={summary}
+      value={hasTimeColumn ? time : undefined}
       onPress={() => openEntry(event.id)}>
+      {!hasTimeColumn && (
+        <Typography variant="small" tone="textSoft">
+          {time.replace('\n', ' ')}
+        </Typography>
+      )}
       {event.note ? (
         <Typography variant="detail" numberOfLines={NOTE_LINE_COUNT}>
           {event.note}

@@ -10,7 +10,7 @@ type PatternMarksProps = Record<'sleepPaths' | 'feedPaths' | 'diaperPaths', read
 
 /** Draws each kind of mark as one path, in the colors that every 24-hour chart shares. */
 export function PatternMarks({ sleepPaths, feedPaths, diaperPaths }: PatternMarksProps) {
-  const { accents, card, isNight } = usePalette();
+  const { accents, isNight } = usePalette();
   return (
     <>
       <Path
@@ -19,7 +19,7 @@ export function PatternMarks({ sleepPaths, feedPaths, diaperPaths }: PatternMark
         fillOpacity={isNight ? SLEEP_OPACITY.night : SLEEP_OPACITY.day}
       />
       <Path d={feedPaths.join('')} fill={accents.feed.color} />
-      <Path d={diaperPaths.join('')} fill={accents.diaper.color} stroke={card} />
+      <Path d={diaperPaths.join('')} fill={accents.diaper.color} />
     </>
   );
 }
