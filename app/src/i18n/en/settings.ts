@@ -57,14 +57,17 @@ export default {
   },
   deleteAccount: {
     title: 'Delete account',
-    intro: 'This deletes {{email}} right away, and can’t be undone.',
+    intro: 'This deletes the account for {{email}} right away, and can’t be undone.',
     personal: {
       title: 'Your own data',
       summary: 'Cycles, pregnancies, chats and settings are deleted.',
     },
     ownedBaby: 'Every entry and photo is deleted, for all caregivers too.',
     sharedBaby: 'What you logged stays, without your name.',
-    subscription: 'It isn’t canceled for you. Cancel it in your app store.',
+    subscription: {
+      title: 'Your subscription',
+      summary: 'It keeps renewing until you cancel it in your app store.',
+    },
     offline: 'Needs connection. Go online to delete your account.',
     action: 'Delete my account',
     confirmTitle: 'Delete your account for good?',
@@ -92,7 +95,7 @@ export default {
     discardMessage: 'It is only on this phone. An earlier version, if there is one, comes back.',
     reason: {
       invalid_record: 'One of its values wasn’t accepted. Check it and save it again.',
-      time_in_future: 'Its time is in the future. Check the time and your phone’s clock.',
+      time_in_future: 'Its time is in the future. Fix it, or it sends by itself once that time comes.',
       clock_skew: 'Your phone’s clock is ahead. Set its time automatically.',
       forbidden: 'You don’t have permission to change this.',
       payload_too_large: 'It’s too large to send. Shorten its note.',

@@ -6,6 +6,7 @@ export default {
   member: {
     you: 'You',
     namedYou: '{{name}} (you)',
+    unnamed: 'No name yet',
     owner: 'Owner',
     caregiver: 'Caregiver',
     joined: 'Joined {{date}}',
@@ -38,6 +39,7 @@ export default {
     revokeMessage: 'No one will be able to join with {{code}}.',
     revoked: 'Invite revoked',
     alreadyClosed: 'That invite was already used, or has expired.',
+    shareFailed: 'That couldn’t be shared. Copy the code instead.',
     loadFailed: 'Your open invites didn’t load.',
     limitReached: 'That’s the most invites for one day. Try again tomorrow.',
     message:
@@ -53,7 +55,7 @@ export default {
     notValid: 'Invite not valid. Check the code, or ask for a new one.',
     babyLimit: 'Your account can’t hold another baby. Leave or delete one first.',
     submit: 'Join',
-    joining: 'Joining…',
+    joining: 'Joining and getting the history…',
     progress: 'Getting the history… {{count}} entries so far',
     done: 'You can now log for {{name}}',
     donePaused: 'You’ve joined',
@@ -61,8 +63,9 @@ export default {
   paused: {
     title: 'Sharing is paused.',
     owner: 'Premium has ended. Everyone can keep logging, and it all syncs when you renew.',
-    caregiver: 'Keep logging for {{name}}. It all syncs when the owner renews Premium.',
+    caregiver: 'Keep logging for {{names}}. It all syncs when the owner renews Premium.',
     notDownloaded: 'The baby you joined appears here when the owner renews Premium.',
+    nameSeparator: ' and ',
     renew: 'Renew',
   },
   removed: {

@@ -1,19 +1,28 @@
+import { AboutScreen } from '@screens/more/AboutScreen';
+import { PaywallScreen } from '@screens/premium/PaywallScreen';
+import { DeleteAccountScreen } from '@screens/settings/DeleteAccountScreen';
+import { SettingsScreen } from '@screens/settings/SettingsScreen';
+import { SyncScreen } from '@screens/settings/SyncScreen';
 import { AcceptInviteScreen } from '@screens/sharing/AcceptInviteScreen';
 import { CaregiversScreen } from '@screens/sharing/CaregiversScreen';
-import { PaywallScreen } from '@screens/premium/PaywallScreen';
-import { SyncScreen } from '@screens/settings/SyncScreen';
 import type { RouteTable } from '../routeTable';
 
 export type AccountParams = {
+  About: undefined;
   AcceptInvite: undefined;
   Caregivers: { babyId: string };
+  DeleteAccount: undefined;
   Paywall: undefined;
+  Settings: undefined;
   Sync: undefined;
 };
 
 export const accountRoutes: RouteTable<AccountParams> = {
+  About: { component: AboutScreen },
   AcceptInvite: { component: AcceptInviteScreen },
   Caregivers: { component: CaregiversScreen },
+  DeleteAccount: { component: DeleteAccountScreen },
   Paywall: { component: PaywallScreen, isModal: true },
+  Settings: { component: SettingsScreen },
   Sync: { component: SyncScreen },
 };

@@ -1,0 +1,45 @@
+import { SECOND_MS } from '@moonwren/core';
+import { compact, noop, withTimeout } from 'es-toolkit';
+import { useServices, useSession } from '@hooks/useServices';
+import { i18n } from '@i18n/i18n';
+import type { UserSession } from '@services/types';
+import { requestConfirmation, type Confirmation } from '@store/confirmationStore';
+
+const FINAL_SYNC_TIMEOUT_MS = 3 * SECOND_MS;
+
+const t = i18n.getFixedT(null, 'settings', 'signOut');
+
+async function listUnsentWarnings(session: UserSession): Promise<string[]> {
+  const { database, syncEngine } = session;
+  if (database.getStatus().pendingCount > 0) {
+    await withTimeout(() => syncEngine.syncNow(), FINAL_SYNC_TIMEOUT_MS).catch(noop);
+  }
+  const { pendingCount, rejectedChanges, hasUnreadableChanges } = database.getStatus();
+  const changeCount = pendingCount + rejectedChanges.length;
+  return compact([
+    changeCount > 0 && t('unsentChanges', { count: changeCount }),
+    hasUnreadableChanges && t('unreadable'),
+  ]);
+}
+
+function createConfirmation(warnings: string[]): Confirmation {
+  return warnings.length === 0
+    ? { title: t('title'), message: t('message'), confirmLabel: t('action') }
+    : {
+        title: t('unsentTitle'),
+        message: [...warnings, t('unsentAdvice')].join(' '),
+        confirmLabel: t('confirmUnsent'),
+        cancelLabel: t('cancel'),
+        isDestructive: true,
+      };
+}
+
+export function useSignOut() {
+  const services = useServices();
+  const session = useSession();
+  return async function confirmSignOut(): Promise<void> {
+    if (await requestConfirmation(createConfirmation(await listUnsentWarnings(session)))) {
+      await services.sessionStore.getState().signOut();
+    }
+  };
+}
