@@ -29,12 +29,15 @@ const FIRST_WEEK_MINIMUMS = [
 const LATER_MINIMUMS = { feeds: 8, wet: 6, soiled: 2 };
 const MAX_DRY_INTERVAL_MS = 12 * HOUR_MS;
 const MAX_WEIGHT_LOSS_PERCENT = 10;
+const LAST_WEIGHT_RECOVERY_DAY = 21;
 const LAST_MECONIUM_DAY = 3;
+
+type WeightConcern = 'largeLoss' | 'notRegained';
 
 export interface BirthWeightChange {
   birthWeightKg: number;
   /** Absent until the baby has been weighed again. */
-  latest?: { weightKg: number; measuredAt: Instant; percent: number; isLargeLoss: boolean };
+  latest?: { weightKg: number; measuredAt: Instant; percent: number; concern?: WeightConcern };
 }
 
 export interface NewbornSummary {
@@ -59,6 +62,13 @@ function findLatest<Event extends BabyEvent>(events: readonly Event[]): Event | 
   return maxBy(events, ({ start }) => Date.parse(start));
 }
 
+function findWeightConcern(percent: number, dayOfLife: number): WeightConcern | undefined {
+  if (percent <= -MAX_WEIGHT_LOSS_PERCENT) {
+    return 'largeLoss';
+  }
+  return percent < 0 && dayOfLife > LAST_WEIGHT_RECOVERY_DAY ? 'notRegained' : undefined;
+}
+
 function getBirthWeightChange(
   baby: BirthDate,
   events: readonly BabyEvent[],
@@ -76,10 +86,10 @@ function getBirthWeightChange(
     return { birthWeightKg: birth.weightKg };
   }
   const percent = roundTo((latest.weightKg / birth.weightKg - 1) * 100, 1);
-  const isLargeLoss = percent <= -MAX_WEIGHT_LOSS_PERCENT;
+  const concern = findWeightConcern(percent, getDayOfLife(baby, latest.start));
   return {
     birthWeightKg: birth.weightKg,
-    latest: { weightKg: latest.weightKg, measuredAt: latest.start, percent, isLargeLoss },
+    latest: { weightKg: latest.weightKg, measuredAt: latest.start, percent, concern },
   };
 }
 

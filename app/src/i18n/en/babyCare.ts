@@ -27,6 +27,7 @@ export default {
   },
   bottle: {
     amount: 'Amount',
+    recentAmounts: 'Recent bottles',
     milk: 'Milk',
     breast_milk: 'Breast milk',
     formula: 'Formula',
@@ -86,7 +87,7 @@ export default {
   today: { title: 'Today so far' },
   newborn: {
     title: 'Last 24 hours',
-    day: 'Day {{day}}',
+    day: 'Day {{day}} of life',
     feeds_one: 'feed',
     feeds_other: 'feeds',
     wet: 'wet',
@@ -103,6 +104,8 @@ export default {
     above: '{{percent}}% above birth weight',
     below: '{{percent}}% below birth weight',
     same: 'At birth weight',
+    notRegained:
+      'Most babies are back to birth weight by 3 weeks. Call your midwife or doctor today.',
     largeLoss: 'Call your midwife or doctor today about a loss of 10% or more.',
   },
 };

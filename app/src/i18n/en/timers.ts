@@ -23,10 +23,15 @@ export default {
   editNote: 'Edit note',
   stopOf: '{{stop}}, {{name}}’s {{entry}} timer',
   changeStart: { button: 'Started {{time}} · Change', title: 'When did it start?' },
-  changeEnd: { title: 'When did it end?', started: 'Started: {{time}}' },
+  changeEnd: {
+    title: 'When did it end?',
+    started: 'Started: {{time}}',
+    length: 'Or how long it lasted',
+  },
   duration: '{{duration}} in all',
   longTimer: {
     title: 'Was it {{duration}}?',
+    message: '{{entry}} timer for {{name}}\nStarted: {{time}}',
     confirm: 'Yes, save {{duration}}',
     changeEnd: 'Change the end time',
   },

@@ -28,10 +28,10 @@ function BabyToday({ baby }: { baby: Baby }) {
       <SleepCard baby={baby} />
       <DiaperCard baby={baby} />
       <DueMedicines />
+      {isNewborn(baby, toLocalInstant(today)) && <NewbornCard baby={baby} />}
       <Panel title={t('today.title')}>
         <DaySummary babyId={baby.id} date={today} />
       </Panel>
-      {isNewborn(baby, toLocalInstant(today)) && <NewbornCard baby={baby} />}
       <PumpingTodayCard />
       <PostpartumCard />
       <Row gap="medium" align="stretch">

@@ -1,18 +1,27 @@
-import { getActiveMs, stopTimer, type TimerEvent } from '@moonwren/core';
+import {
+  addMilliseconds,
+  getActiveMs,
+  MINUTE_MS,
+  stopTimer,
+  type TimerEvent,
+} from '@moonwren/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, InstantField, useRecordForm } from '@components/form';
-import { Typography } from '@components/ui';
+import { Chip, ChipRow, FieldFrame, Typography } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { useSession } from '@hooks/useServices';
 import { formatDuration } from '@i18n/formatDuration';
 import { formatDayAndTime } from '@i18n/formatTime';
 import type { RouteProps } from '@navigation/types';
+import { getEventPresentation } from '@screens/entries/presentations';
 import { useStopTimer } from './hooks/useStopTimer';
 import { getRunningVersion } from './runningTimers';
 import { openRouteAfterStop } from './timerNavigation';
 
 const SHORTCUT_MINUTES = [15, 30, 60];
+const SLEEP_LENGTH_MINUTES = [30, 60, 90, 120];
+const FEED_LENGTH_MINUTES = [10, 15, 20, 30];
 
 /** Stops a timer that was left running at the time when it really ended. */
 export function TimerEndScreen({ navigation, route }: RouteProps<'TimerEnd'>) {
@@ -24,12 +33,29 @@ export function TimerEndScreen({ navigation, route }: RouteProps<'TimerEnd'>) {
   const form = useRecordForm<TimerEvent>('babyEvents', { ...timer, end: now });
   const end = useWatch({ control: form.control, name: 'end' }) ?? now;
   const event = stopTimer(timer, end);
+  const accent = getEventPresentation(timer.type).category;
+  const lengthMinutes = timer.type === 'sleep' ? SLEEP_LENGTH_MINUTES : FEED_LENGTH_MINUTES;
+
+  function renderLengthChip(minutes: number) {
+    const chipEnd = addMilliseconds(timer.start, minutes * MINUTE_MS);
+    return (
+      <Chip
+        key={minutes}
+        role="radio"
+        label={formatDuration(minutes * MINUTE_MS)}
+        accent={accent}
+        isSelected={end === chipEnd}
+        onPress={() => form.setValue('end', chipEnd, { shouldDirty: true, shouldValidate: true })}
+      />
+    );
+  }
 
   return (
     <FormScreen
       kind="modal"
       title={t('changeEnd.title')}
       subtitle={t('changeEnd.started', { time: formatDayAndTime(timer.start, now) })}
+      accent={accent}
       form={form}
       onSubmit={() => saveStop(getRunningVersion(database, timer) ?? timer, end)}
       onSubmitted={() => {
@@ -43,7 +69,12 @@ export function TimerEndScreen({ navigation, route }: RouteProps<'TimerEnd'>) {
         notBefore={timer.start}
         shortcutMinutes={SHORTCUT_MINUTES}
       />
-      <Typography variant="figure">
+      <FieldFrame label={t('changeEnd.length')}>
+        <ChipRow role="radiogroup" label={t('changeEnd.length')}>
+          {lengthMinutes.map(renderLengthChip)}
+        </ChipRow>
+      </FieldFrame>
+      <Typography variant="hero" tone={accent} align="center">
         {t('duration', { duration: formatDuration(getActiveMs(event)) })}
       </Typography>
     </FormScreen>

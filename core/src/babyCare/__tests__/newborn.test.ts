@@ -59,12 +59,12 @@ test('flags 12 hours without a wet diaper, but not an empty log', () => {
 });
 
 test.each([
-  [3.29, -6, false],
-  [3.15, -10, true],
-  [3.57, 2, false],
+  [3.29, -6, undefined],
+  [3.15, -10, 'largeLoss'],
+  [3.57, 2, undefined],
 ])(
   '%d kg after a birth weight of 3.5 kg is a change of %d percent',
-  (weightKg, percent, isLargeLoss) => {
+  (weightKg, percent, concern) => {
     const { weightChange } = summarizeEvents(
       buildEvent(1, { type: 'growth', headCm: 35 }),
       buildEvent(2, { type: 'growth', weightKg }),
@@ -72,9 +72,22 @@ test.each([
       buildEvent(96, { type: 'growth', weightKg: 3.5 }),
     );
 
-    expect(weightChange).toMatchObject({ birthWeightKg: 3.5, latest: { percent, isLargeLoss } });
+    expect(weightChange).toMatchObject({ birthWeightKg: 3.5, latest: { percent, concern } });
   },
 );
+
+test.each([
+  [21, undefined],
+  [22, 'notRegained'],
+])('a weight below birth weight on day %d has the concern %s', (day, concern) => {
+  const events = [
+    buildEvent(0, { type: 'growth', weightKg: 3.5, start: getNoonOfDay(1) }),
+    buildEvent(0, { type: 'growth', weightKg: 3.4, start: getNoonOfDay(day) }),
+  ];
+  const { weightChange } = summarizeNewborn({ baby, events, now: getNoonOfDay(25) });
+
+  expect(weightChange?.latest).toMatchObject({ percent: -2.9, concern });
+});
 
 test('a later first weight is not taken for the birth weight', () => {
   expect(

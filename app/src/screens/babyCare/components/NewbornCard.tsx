@@ -102,6 +102,7 @@ export function NewbornCard({ baby }: { baby: Baby }) {
     events,
     now,
   });
+  const weightConcern = weightChange?.latest?.concern;
   const dayLabel = (
     <Typography variant="detail" tone="textSoft">
       {t('day', { day: dayOfLife })}
@@ -121,9 +122,7 @@ export function NewbornCard({ baby }: { baby: Baby }) {
         <Column gap="none">
           <Separator />
           <WeightChangeRow baby={baby} change={weightChange} />
-          {weightChange?.latest?.isLargeLoss && (
-            <Notice accent="warning" message={t('largeLoss')} />
-          )}
+          {weightConcern && <Notice accent="warning" message={t(weightConcern)} />}
         </Column>
       )}
     </Panel>

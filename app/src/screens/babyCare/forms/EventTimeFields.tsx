@@ -8,7 +8,7 @@ interface Interval {
   end?: Instant;
 }
 
-const END_SHORTCUT_MINUTES = [0, 5, 15, 30];
+const END_SHORTCUT_MINUTES = [0, 5, 15];
 
 /** The time of an event or, if it has an `end`, its start and end. */
 export function EventTimeFields<Values extends Interval, Output>({

@@ -24,7 +24,7 @@ function FinishedSleepForm(props: EventFormProps<'sleep'>) {
   const now = getCurrentInstant();
   const initialSleep = useInitialEvent('sleep', props, {
     start: addMilliseconds(now, -DEFAULT_SLEEP_MS),
-    end: props.initialValues?.start ?? now,
+    end: now,
   });
   const form = useValidatedForm<BabyEventOf<'sleep'>>(initialSleep, (sleep) =>
     validateDraft('babyEvents', clearReviewFlag(sleep)),

@@ -47,11 +47,12 @@ export function useBreastFeedForm(props: EventFormProps<'feed_breast'>) {
         : result;
     },
   );
-  const { control, getValues, setValue } = form;
+  const { control, getValues, setValue, trigger } = form;
+  const { isSubmitted } = form.formState;
   const [start, sideMs, side] = useWatch({ control, name: ['start', 'sideMs', 'side'] });
 
   // A new feed ends at the time the form opened, until the user chooses a start.
-  const fixedEnd = (props.event ?? props.initialValues?.start) ? undefined : feed.start;
+  const fixedEnd = props.event ? undefined : feed.start;
   const totalMs = sumBy(BREAST_SIDES, (name) => clamp(sideMs[name] || 0, 0, MAX_SIDE_MS));
   const derivedStartRef = useRef(feed.start);
   useEffect(() => {
@@ -60,6 +61,13 @@ export function useBreastFeedForm(props: EventFormProps<'feed_breast'>) {
       setValue('start', derivedStartRef.current);
     }
   }, [fixedEnd, getValues, setValue, totalMs]);
+
+  // One side's minutes also decide the errors of the other side and of the start.
+  useEffect(() => {
+    if (isSubmitted) {
+      void trigger();
+    }
+  }, [isSubmitted, totalMs, trigger]);
 
   const result = applyBreastFeedTiming(feed, {
     start,

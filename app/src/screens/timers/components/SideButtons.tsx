@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Stopwatch } from '@components/Stopwatch';
 import { Glyph, Row, Touchable, Typography } from '@components/ui';
+import { formatStopwatch } from '@i18n/formatDuration';
 import { CORNER, SIZE, SPACE } from '@theme/metrics';
 import type { Accent } from '@theme/palette';
 import { usePalette } from '@theme/PaletteContext';
@@ -51,16 +52,15 @@ export function SideButtons<Side extends TimerSide>({
             <Typography variant="figure" tone={tone}>
               {label}
             </Typography>
-            {timer && (
+            {timer ? (
               <Stopwatch
                 variant="label"
                 tone={tone}
                 getDurationMs={(now) => getSideMs(timer, side, now)}
               />
-            )}
-            {isSuggested && (
+            ) : (
               <Typography variant="label" tone={tone}>
-                {t('next')}
+                {isSuggested ? t('next') : formatStopwatch(0)}
               </Typography>
             )}
           </Touchable>
@@ -76,7 +76,6 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     gap: SPACE.tiny,
-    minHeight: 2 * SIZE.mainButton + 2 * SIZE.outline,
     paddingVertical: SPACE.gutter,
     borderRadius: CORNER.card,
     borderWidth: SIZE.outline,

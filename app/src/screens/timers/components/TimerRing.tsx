@@ -1,5 +1,6 @@
-import { getActiveMs, type TimerEvent } from '@moonwren/core';
-import { useWindowDimensions } from 'react-native';
+import { getActiveMs, HOUR_MS, type TimerEvent } from '@moonwren/core';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Stopwatch } from '@components/Stopwatch';
 import { Column, RingMeter, Typography } from '@components/ui';
 import { useNow } from '@hooks/useNow';
@@ -15,17 +16,36 @@ export interface TimerRingProps {
   caption: string;
 }
 
-const RING_SIZE = 256;
-/** A shorter window shows the digits without the ring, so that the controls need no scrolling. */
-const MIN_RING_WINDOW_HEIGHT = 740;
+const MAX_RING_SIZE = 288;
+/** With less room the digits stand alone, so that the controls need no scrolling. */
+const MIN_RING_SIZE = 208;
 
+/** The timer's digits, in a ring that takes the height that its parent has to spare. */
 export function TimerRing({ timer, accent, fullRingMs, caption }: TimerRingProps) {
   const now = useNow();
-  const { height } = useWindowDimensions();
-  const content = (
-    <Column gap="none" align="center">
+  const [size, setSize] = useState(0);
+  const activeMs = timer ? getActiveMs(timer, now) : 0;
+  const hasRing = size >= MIN_RING_SIZE;
+  const needsSmallDigits = hasRing && size < MAX_RING_SIZE && activeMs >= HOUR_MS;
+  return (
+    <Column
+      gap="none"
+      align="center"
+      justify="center"
+      onLayout={({ nativeEvent }) => setSize(Math.round(nativeEvent.layout.height))}
+      style={styles.container}>
+      {hasRing && (
+        <Column align="center" style={StyleSheet.absoluteFill}>
+          <RingMeter size={size} accent={accent} fraction={activeMs / fullRingMs}>
+            {null}
+          </RingMeter>
+        </Column>
+      )}
       {timer ? (
-        <Stopwatch variant="timer" getDurationMs={(instant) => getActiveMs(timer, instant)} />
+        <Stopwatch
+          variant={needsSmallDigits ? 'hero' : 'timer'}
+          getDurationMs={(instant) => getActiveMs(timer, instant)}
+        />
       ) : (
         <Typography variant="timer" tone="textMuted">
           {formatStopwatch(0)}
@@ -36,13 +56,8 @@ export function TimerRing({ timer, accent, fullRingMs, caption }: TimerRingProps
       </Typography>
     </Column>
   );
-  if (height < MIN_RING_WINDOW_HEIGHT) {
-    return content;
-  }
-  const fraction = timer ? getActiveMs(timer, now) / fullRingMs : 0;
-  return (
-    <RingMeter size={RING_SIZE} accent={accent} fraction={fraction}>
-      {content}
-    </RingMeter>
-  );
 }
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignSelf: 'stretch', maxHeight: MAX_RING_SIZE },
+});

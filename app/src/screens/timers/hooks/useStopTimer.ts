@@ -12,7 +12,6 @@ import { useSaveChanges } from '@hooks/useSaveChanges';
 import { useSession } from '@hooks/useServices';
 import { formatDuration } from '@i18n/formatDuration';
 import { formatDayAndTime } from '@i18n/formatTime';
-import { joinDetails } from '@i18n/joinDetails';
 import { openEntry, rootNavigation } from '@navigation/rootNavigation';
 import { useEntryMessage } from '@screens/entries/useEntryMessage';
 import { getCurrentInstant } from '@store/clock';
@@ -72,11 +71,11 @@ export function useStopTimer() {
     const duration = formatDuration(getElapsedMs(event.start, event.end ?? event.start));
     return requestConfirmation({
       title: t('longTimer.title', { duration }),
-      message: joinDetails(
-        database.getRecord('babies', event.babyId)?.name,
-        t(`${event.type}.entry`),
-        formatDayAndTime(event.start, getCurrentInstant()),
-      ),
+      message: t('longTimer.message', {
+        name: database.getRecord('babies', event.babyId)?.name,
+        entry: t(`${event.type}.entry`),
+        time: formatDayAndTime(event.start, getCurrentInstant()),
+      }),
       confirmLabel: t('longTimer.confirm', { duration }),
       alternative: {
         label: t('longTimer.changeEnd'),
