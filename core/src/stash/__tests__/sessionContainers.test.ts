@@ -1,0 +1,98 @@
+import {
+  convertToMetric,
+  createSessionContainers,
+  createSplitSchema,
+  reconcileSessionContainers,
+  splitVolume,
+  toDisplayValue,
+  validateWithSchema,
+} from '../..';
+import {
+  buildCombine,
+  buildContainer,
+  buildMilkEvent,
+  buildRecord,
+  createStore,
+  getInstant,
+} from './builders';
+
+function storeSession(amountsMl) {
+  let session = buildRecord({
+    type: 'pump',
+    start: getInstant(0),
+    end: getInstant(1),
+    leftMl: 60,
+    rightMl: 40,
+  });
+  const containers = createSessionContainers(session, 'fridge', amountsMl);
+  const store = createStore(...containers);
+  function editSession(fields) {
+    const edited = { ...session, ...fields };
+    const states = store.index.listSessionStates(session.id);
+    store.saveRecords(reconcileSessionContainers(session, edited, states));
+    session = edited;
+    return store.getTotalMl();
+  }
+  return { ...store, session, containers, editSession };
+}
+
+test('milk fed at once, 100 ml stored, edited to 80 and deleted gives 0, 100, 80 and 0', () => {
+  expect(storeSession([]).getTotalMl()).toBe(0);
+  const { getTotalMl, editSession } = storeSession();
+  expect([getTotalMl(), editSession({ leftMl: 40 }), editSession({ deleted: true })]).toEqual([
+    100, 80, 0,
+  ]);
+});
+
+test.each([
+  [[50, 50], { leftMl: 80 }, 120],
+  [[50, 50], { leftMl: 0 }, 40],
+  [[50, 50], { leftMl: 0, rightMl: 0 }, 0],
+  [[50, 50], { leftMl: undefined, rightMl: undefined }, 100],
+  [[70], { leftMl: 80 }, 70],
+  [[70], { leftMl: 40 }, 70],
+  [[70], { leftMl: 20 }, 60],
+])('containers of %j ml follow the edit %j to %d ml', (amountsMl, fields, expectedMl) => {
+  expect(storeSession(amountsMl).editSession(fields)).toBe(expectedMl);
+});
+
+test('a reduction takes unused milk before it overdraws', () => {
+  const { containers, saveRecords, editSession, index } = storeSession([50, 50]);
+  saveRecords(
+    containers.map((container) => buildMilkEvent(container, 2, 'draw', { amountMl: 40 })),
+  );
+  editSession({ leftMl: 40 });
+  expect(index.listActiveStates()).toEqual([]);
+  editSession({ leftMl: 30 });
+  expect(index.listActiveStates()).toMatchObject([{ overdrawnMl: 10, isOverdrawn: true }]);
+});
+
+test('an edited end moves the use-by', () => {
+  const { editSession, index } = storeSession();
+  editSession({ end: getInstant(0.5) });
+  expect(index.listActiveStates()).toMatchObject([{ useBy: getInstant(96.5) }]);
+});
+
+test('deleting a session keeps the milk that was combined into its container', () => {
+  const { containers, saveRecords, editSession } = storeSession();
+  const source = buildContainer(50);
+  const draw = buildMilkEvent(containers[0], 3, 'draw', { amountMl: 20 });
+  saveRecords([source, buildCombine(source, containers[0], 2), draw]);
+  expect(editSession({ deleted: true })).toBe(30);
+});
+
+test('two devices that store one session make one container', () => {
+  const { session, saveRecords, getTotalMl } = storeSession();
+  saveRecords(createSessionContainers(session, 'freezer'));
+  expect(getTotalMl()).toBe(100);
+});
+
+test('a split adds up to the total and cannot exceed it', () => {
+  expect(splitVolume(100, 3, 'ml')).toEqual([33, 33, 34]);
+  const partsMl = splitVolume(convertToMetric(5, 'flOz'), 3, 'flOz');
+  expect(partsMl.map((partMl) => toDisplayValue(partMl, 'flOz'))).toEqual([1.67, 1.67, 1.66]);
+  expect(validateWithSchema(createSplitSchema(100), [60, 40]).success).toBe(true);
+  expect(validateWithSchema(createSplitSchema(100), [60, 50]).issues).toMatchObject([
+    { path: '1', code: 'exceeds_total' },
+  ]);
+});

@@ -1,0 +1,96 @@
+import { orderBy, range, sum, sumBy } from 'es-toolkit';
+import { z } from 'zod';
+import type { PumpSession } from '../pumping/schemas';
+import { getPumpedMl } from '../pumping/volume';
+import { deriveRecordId } from '../records/ids';
+import { convertFromMetric, convertToMetric, toRoundedValue, type Unit } from '../units';
+import { deleteContainerMilk } from './actions';
+import type { ContainerState } from './fold';
+import { milkAmountSchema, type MilkContainer, type MilkLocation } from './schemas';
+import { isMeasurableVolume, roundVolume } from './volume';
+
+export const MAX_SPLIT_COUNT = 6;
+
+/** The amounts of the containers that a session of `pumpedMl` is split over. */
+export function createSplitSchema(pumpedMl: number) {
+  return z.array(milkAmountSchema).check((context) => {
+    if (isMeasurableVolume(sum(context.value) - pumpedMl)) {
+      const path = [context.value.length - 1];
+      context.issues.push({ code: 'custom', message: 'exceeds_total', path, input: context.value });
+    }
+  });
+}
+
+/** Returns `partCount` near-equal amounts that are round in `unit` and add up to `totalMl`. */
+export function splitVolume(totalMl: number, partCount: number, unit: Unit): number[] {
+  const partMl = convertToMetric(toRoundedValue(totalMl / partCount, unit), unit);
+  const lastPart = convertFromMetric(totalMl - partMl * (partCount - 1), unit);
+  return [...range(partCount - 1).map(() => partMl), convertToMetric(lastPart, unit)];
+}
+
+function getPumpedAt({ start, end }: PumpSession) {
+  return end ?? start;
+}
+
+/** Ids are derived from the session's, so two offline devices that store it make one set. */
+export function createSessionContainers(
+  session: PumpSession,
+  initialLocation: MilkLocation,
+  amountsMl: readonly number[] = [getPumpedMl(session) ?? 0],
+): MilkContainer[] {
+  return amountsMl.filter(isMeasurableVolume).map((amountMl, index) => ({
+    id: deriveRecordId('milkContainer', session.id, String(index)),
+    babyId: session.babyId,
+    sessionId: session.id,
+    pumpedAt: getPumpedAt(session),
+    initialMl: roundVolume(amountMl),
+    initialLocation,
+    updatedAt: session.updatedAt,
+    deleted: false,
+  }));
+}
+
+/** Fully stored milk follows the session's total. Partly stored milk is only capped by it. */
+function getStoredChangeMl(previous: PumpSession, edited: PumpSession, storedMl: number): number {
+  const changeMl = (getPumpedMl(edited) ?? storedMl) - storedMl;
+  const isPartlyStored = isMeasurableVolume((getPumpedMl(previous) ?? 0) - storedMl);
+  if (getPumpedMl(previous) === getPumpedMl(edited)) {
+    return 0;
+  }
+  return isPartlyStored ? Math.min(0, changeMl) : changeMl;
+}
+
+/** Returns the new `initialMl` by container id. A reduction takes unused milk first. */
+function distributeChange(states: readonly ContainerState[], changeMl: number) {
+  const amounts = new Map(states.map(({ container }) => [container.id, container.initialMl]));
+  let pendingMl = changeMl;
+  for (const isLimitedToUnused of [true, false]) {
+    for (const { container, remainingMl } of orderBy(states, ['remainingMl'], ['desc'])) {
+      const amountMl = amounts.get(container.id) ?? 0;
+      const stepMl = Math.max(pendingMl, -amountMl, isLimitedToUnused ? -remainingMl : -Infinity);
+      amounts.set(container.id, roundVolume(amountMl + stepMl));
+      pendingMl -= stepMl;
+    }
+  }
+  return amounts;
+}
+
+/** Returns the containers to rewrite when the session that filled `states` is edited or deleted. */
+export function reconcileSessionContainers(
+  previous: PumpSession,
+  edited: PumpSession,
+  states: readonly ContainerState[],
+): MilkContainer[] {
+  if (edited.deleted) {
+    return states.map(deleteContainerMilk);
+  }
+  const storedMl = sumBy(states, ({ container }) => container.initialMl);
+  const amounts = distributeChange(states, getStoredChangeMl(previous, edited, storedMl));
+  // Unchanged containers are rewritten too, so they follow the later of two concurrent edits.
+  return states.map((state) => {
+    const initialMl = amounts.get(state.container.id) ?? 0;
+    return isMeasurableVolume(initialMl)
+      ? { ...state.container, initialMl, pumpedAt: getPumpedAt(edited) }
+      : deleteContainerMilk(state);
+  });
+}
