@@ -14,10 +14,19 @@ export const PREGNANCY_LENGTH_DAYS = 280;
 export const PREGNANCY_WEEK_RANGE = { min: 1, max: 42 };
 /** 37w 0d: a birth before it is preterm. */
 export const TERM_START_DAYS = 259;
+/** 42w 0d. */
+export const POST_TERM_START_DAYS = 294;
 
 const SECOND_TRIMESTER_START_DAYS = 98;
 const THIRD_TRIMESTER_START_DAYS = 196;
 const POSTPARTUM_MONTH_COUNT = 12;
+
+export const PREGNANCY_MILESTONES = [
+  { name: 'secondTrimester', gestationDays: SECOND_TRIMESTER_START_DAYS },
+  { name: 'thirdTrimester', gestationDays: THIRD_TRIMESTER_START_DAYS },
+  { name: 'term', gestationDays: TERM_START_DAYS },
+  { name: 'dueDate', gestationDays: PREGNANCY_LENGTH_DAYS },
+] as const;
 
 export type Trimester = 1 | 2 | 3;
 
@@ -41,6 +50,15 @@ export interface PregnancySpan {
 
 export function getPregnancyStart(dueDate: CalendarDate): CalendarDate {
   return addDays(dueDate, -PREGNANCY_LENGTH_DAYS);
+}
+
+export function getDueDate(lastPeriodStart: CalendarDate): CalendarDate {
+  return addDays(lastPeriodStart, PREGNANCY_LENGTH_DAYS);
+}
+
+/** Returns the first date of `week`, which counts from 1. */
+export function getPregnancyWeekStart(dueDate: CalendarDate, week: number): CalendarDate {
+  return addDays(getPregnancyStart(dueDate), (week - 1) * DAYS_PER_WEEK);
 }
 
 function getTrimester(gestationDays: number): Trimester {
@@ -77,9 +95,13 @@ function findLastUpdated(pregnancies: readonly Pregnancy[]): Pregnancy | undefin
   return maxBy(pregnancies, ({ updatedAt }) => Date.parse(updatedAt));
 }
 
+export function listActivePregnancies(pregnancies: readonly Pregnancy[]): Pregnancy[] {
+  return pregnancies.filter(({ status }) => status === 'active');
+}
+
 /** If two offline devices each created an active pregnancy, the last updated one is returned. */
 export function findActivePregnancy(pregnancies: readonly Pregnancy[]): Pregnancy | undefined {
-  return findLastUpdated(pregnancies.filter(({ status }) => status === 'active'));
+  return findLastUpdated(listActivePregnancies(pregnancies));
 }
 
 /** Returns the pregnancy, of any status, whose span contains `date`. */

@@ -1,2 +1,6 @@
-export * from './schemas';
+export * from './birth';
+export * from './duplicates';
+export * from './ending';
 export * from './gestation';
+export * from './schemas';
+export * from './setup';

@@ -1,3 +1,92 @@
+import {
+  addDays,
+  getGestation,
+  getMonthStart,
+  getPregnancyWeekStart,
+  isDayLogEmpty,
+  type CalendarDate,
+} from '@moonwren/core';
+import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MonthGrid, type DayAppearance } from '@components/MonthGrid';
+import { ActionButton, Panel, Screen } from '@components/ui';
+import { useCurrentDate } from '@hooks/useNow';
+import { i18n } from '@i18n/i18n';
+import { useDayLogs } from '@screens/dayLog/hooks/useDayLogs';
+import { CalendarLegend, DUE_DATE_ACCENT } from './components/CalendarLegend';
+import { MilestoneList } from './components/MilestoneList';
+import { NoPregnancyView } from './components/NoPregnancyView';
+import { formatPregnancyWeek } from './formatPregnancy';
+import { useActivePregnancy } from './hooks/useActivePregnancy';
+
+function getDayAppearance(
+  dueDate: CalendarDate,
+  date: CalendarDate,
+  isLogged: boolean,
+): DayAppearance {
+  const t = i18n.getFixedT(null, 'pregnancy', 'calendar');
+  const { week } = getGestation(dueDate, date);
+  const isWeekStart = date === getPregnancyWeekStart(dueDate, week);
+  const isDueDate = date === dueDate;
+  return {
+    ...(isLogged && { hasDot: true, marker: { accent: 'brand', style: 'tinted' } }),
+    ...(isDueDate && { marker: { accent: DUE_DATE_ACCENT, style: 'filled' } }),
+    ...(isWeekStart && { caption: t('weekCaption', { week }) }),
+    description: compact([
+      isDueDate && t('dueDate'),
+      isWeekStart && t('weekStart', { week }),
+      isLogged && t('logged'),
+    ]).join(', '),
+  };
+}
+
+function PregnancyCalendar({ dueDate }: { dueDate: CalendarDate }) {
+  const { t } = useTranslation(['common', 'pregnancy']);
+  const { navigate } = useNavigation();
+  const today = useCurrentDate();
+  const currentMonth = getMonthStart(today);
+  const [selectedMonth, setSelectedMonth] = useState<CalendarDate>();
+  const month = selectedMonth ?? currentMonth;
+  const dayLogs = useDayLogs(month, addDays(getMonthStart(month, 1), -1));
+  const loggedDates = new Set(dayLogs.filter((log) => !isDayLogEmpty(log)).map(({ date }) => date));
+  const gestation = getGestation(dueDate, today);
+  const accessory = month !== currentMonth && (
+    <ActionButton
+      emphasis="plain"
+      label={t('pregnancy:calendar.currentMonth')}
+      onPress={() => setSelectedMonth(undefined)}
+    />
+  );
+  return (
+    <Screen
+      kind="tab"
+      title={t('tabs.Calendar')}
+      subtitle={formatPregnancyWeek(gestation)}
+      accessory={accessory}>
+      <Panel>
+        <MonthGrid
+          month={month}
+          onChangeMonth={setSelectedMonth}
+          getDayAppearance={(date) => getDayAppearance(dueDate, date, loggedDates.has(date))}
+          onPressDay={(date) => navigate('DayLog', { date })}
+        />
+        <CalendarLegend week={gestation.week} />
+      </Panel>
+      <MilestoneList dueDate={dueDate} />
+    </Screen>
+  );
+}
+
 export function PregnancyCalendarScreen() {
-  return null;
+  const { t } = useTranslation();
+  const pregnancy = useActivePregnancy();
+  return pregnancy ? (
+    <PregnancyCalendar dueDate={pregnancy.dueDate} />
+  ) : (
+    <Screen kind="tab" title={t('tabs.Calendar')}>
+      <NoPregnancyView />
+    </Screen>
+  );
 }

@@ -1,21 +1,51 @@
+import { isBirthNear, type Pregnancy } from '@moonwren/core';
 import { useTranslation } from 'react-i18next';
-import { SyncStatusLine } from '@components/SyncStatusLine';
 import { Screen } from '@components/ui';
+import { useCurrentDate } from '@hooks/useNow';
 import { DueMedicines } from '@screens/medications/DueMedicines';
 import { SharingNotices } from '@screens/sharing/SharingNotices';
 import { SymptomCheckInCard } from '@screens/symptoms/SymptomCheckInCard';
 import { WellnessTiles } from '@screens/wellness/WellnessTiles';
+import { BirthPrompt } from './components/BirthPrompt';
+import { NoPregnancyView } from './components/NoPregnancyView';
+import { PregnancyLinks } from './components/PregnancyLinks';
+import { PregnancyTodayHeader } from './components/PregnancyTodayHeader';
+import { WeekCard } from './components/WeekCard';
 import { useActivePregnancy } from './hooks/useActivePregnancy';
+import { usePregnancyDeduplication } from './hooks/usePregnancyDeduplication';
+import { PostpartumCard } from './PostpartumCard';
+
+function ActivePregnancyCards({ pregnancy }: { pregnancy: Pregnancy }) {
+  const showsBirthPrompt = isBirthNear(pregnancy, useCurrentDate());
+  return (
+    <>
+      <WeekCard pregnancy={pregnancy} />
+      {showsBirthPrompt && <BirthPrompt pregnancy={pregnancy} />}
+      <SymptomCheckInCard pregnancy={pregnancy} />
+      <WellnessTiles pregnancy={pregnancy} />
+      <PregnancyLinks pregnancy={pregnancy} showsBirth={!showsBirthPrompt} />
+    </>
+  );
+}
 
 export function PregnancyTodayScreen() {
-  const { t } = useTranslation('pregnancy');
+  const { t } = useTranslation(['pregnancy', 'common']);
   const pregnancy = useActivePregnancy();
+  usePregnancyDeduplication();
   return (
-    <Screen kind="tab" title={t('title')} accessory={<SyncStatusLine />}>
+    <Screen
+      kind="tab"
+      header={<PregnancyTodayHeader title={t(pregnancy ? 'title' : 'common:tabs.Today')} />}>
       <SharingNotices />
       <DueMedicines />
-      {pregnancy && <SymptomCheckInCard pregnancy={pregnancy} />}
-      {pregnancy && <WellnessTiles pregnancy={pregnancy} />}
+      {pregnancy ? (
+        <ActivePregnancyCards pregnancy={pregnancy} />
+      ) : (
+        <>
+          <NoPregnancyView />
+          <PostpartumCard />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,61 @@
+import { getGestation, PREGNANCY_LENGTH_DAYS, type Pregnancy } from '@moonwren/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Column, Panel, RingMeter, Row, Typography } from '@components/ui';
+import { useCurrentDate } from '@hooks/useNow';
+import { joinDetails } from '@i18n/joinDetails';
+import {
+  formatCountdown,
+  formatGestation,
+  formatPregnancyWeek,
+  formatSizeComparison,
+} from '../formatPregnancy';
+import { getWeekContent } from '../weekContent';
+
+const MAX_RING_SIZE = 128;
+const RING_WINDOW_FRACTION = 1 / 3;
+const MAX_RING_FONT_SCALE = 1.3;
+/** Below this width, multiplied by the font scale, the text wraps under the ring. */
+const MIN_TEXT_WIDTH = 128;
+
+/** Today's summary of the current week, which it opens. */
+export function WeekCard({ pregnancy: { dueDate, fetusCount } }: { pregnancy: Pregnancy }) {
+  const { t } = useTranslation('pregnancy');
+  const { navigate } = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const ringSize = Math.min(MAX_RING_SIZE, width * RING_WINDOW_FRACTION);
+  const today = useCurrentDate();
+  const gestation = getGestation(dueDate, today);
+  const { size, summary } = getWeekContent(gestation.week);
+  const trimester = t(`trimester${gestation.trimester}`);
+  const comparison = formatSizeComparison(size, fetusCount);
+  const countdown = formatCountdown(dueDate, today);
+  return (
+    <Panel
+      aria-label={`${formatPregnancyWeek(gestation)}. ${trimester}. ${comparison}. ${summary} ${countdown}`}
+      accessibilityHint={t('weeks.openHint')}
+      onPress={() => navigate('PregnancyWeek')}>
+      <Row gap="gutter" justify="center" wrap>
+        <RingMeter size={ringSize} fraction={gestation.gestationDays / PREGNANCY_LENGTH_DAYS}>
+          <Typography variant="small" tone="textSoft" maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
+            {t('weekLabel')}
+          </Typography>
+          <Typography variant="hero">{gestation.week}</Typography>
+        </RingMeter>
+        <Column
+          gap="tiny"
+          fill
+          style={{ minWidth: Math.min(MIN_TEXT_WIDTH * fontScale, width - ringSize) }}>
+          <Typography variant="smallLabel" tone="brand">
+            {joinDetails(trimester, formatGestation(gestation))}
+          </Typography>
+          <Typography variant="strong">{comparison}</Typography>
+          <Typography variant="detail" tone="textSoft">
+            {`${summary}\n${countdown}`}
+          </Typography>
+        </Column>
+      </Row>
+    </Panel>
+  );
+}
