@@ -5,6 +5,6 @@ export const rows = [
   {
     collection: 'pregnancyEvents',
     policy: 'private',
-    getFields: () => ({ pregnancyId: createRecordId(), start: getInstant() }),
+    getFields: () => ({ type: 'vitamin', pregnancyId: createRecordId(), start: getInstant() }),
   },
 ];
