@@ -3,8 +3,9 @@ import distinctNames from './distinctNames.json';
 
 /** Latin letters, digits, or letters of another script. */
 const WORD_PATTERN = /[a-z]+|\d+|[\u0370-\u1fff\u2c00-\ud7ff]+/g;
-const NEGATED_WORD_PATTERN =
-  /\b(non|without)[\s-]+[a-z]+|\b(sugar|dye|colou?r|alcohol|aspirin|benzocaine|honey)[\s-]+free\b/g;
+/** Mentions of something that the product does not contain: "aspirin-free", "Calpol saline spray". */
+const ABSENT_INGREDIENT_PATTERN =
+  /\b(non|without)[\s-]+[a-z]+|\b(sugar|dye|colou?r|alcohol|aspirin|benzocaine|honey)[\s-]+free\b|\bcalpol(?=\s+(saline|nasal|vapou?r))/g;
 
 const WORD_EXPANSIONS = new Map([
   ['vit', ['vitamin']],
@@ -28,7 +29,10 @@ const ONE_TYPO_MIN_LENGTH = 5;
 const TWO_TYPOS_MIN_LENGTH = 9;
 
 export function splitWords(text: string): string[] {
-  const words = deburr(text).toLowerCase().replace(NEGATED_WORD_PATTERN, ' ').match(WORD_PATTERN);
+  const words = deburr(text)
+    .toLowerCase()
+    .replace(ABSENT_INGREDIENT_PATTERN, ' ')
+    .match(WORD_PATTERN);
   return (words ?? []).flatMap((word) => WORD_EXPANSIONS.get(word) ?? word);
 }
 

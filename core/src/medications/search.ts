@@ -1,7 +1,7 @@
 import { once, uniqBy } from 'es-toolkit';
 import Fuse from 'fuse.js';
 import { MEDICINE_CATALOG, type MedicineForm } from './catalog';
-import { hasCommonIngredient, identifyMedicine } from './identity';
+import { identifyMedicine, isSameMedicine } from './identity';
 import { DISTINCT_NAMES, splitWords } from './nameMatching';
 import type { Medicine } from './schemas';
 
@@ -46,15 +46,11 @@ export function searchMedicines(
   if (query === '') {
     return recents.slice(0, MAX_SUGGESTION_COUNT);
   }
-  const sameIngredientRecents = recents.filter((medicine) =>
-    hasCommonIngredient(medicine, { medName: query }),
-  );
   // The exact name of another medicine must not bring up its look-alike.
   const matches = DISTINCT_NAMES.has(query)
-    ? sameIngredientRecents
+    ? recents.filter((medicine) => isSameMedicine(medicine, { medName: query }))
     : [
         ...new Fuse(recents, SEARCH_OPTIONS).search(query).map(({ item }) => item),
-        ...sameIngredientRecents,
         ...searchCatalog(query),
       ];
   return uniqBy(matches, ({ medName, medSetId }) => `${medSetId}/${medName}`).slice(

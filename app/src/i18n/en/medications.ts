@@ -3,7 +3,7 @@ export default {
   namePlaceholder: 'Search or type a name',
   nameRequired: 'Enter the medicine’s name.',
   nameWithIngredients: '{{name}} ({{ingredients}})',
-  ingredients: 'Counted as {{ingredients}}. Check that the label agrees.',
+  ingredients: 'Counted as {{ingredients}}. Check the label.',
   unlisted: 'Not in our list. It saves as you typed it.',
   recent: 'Recent',
   dose: 'Dose',
@@ -13,7 +13,6 @@ export default {
   markGivenLabel: 'Mark given: {{name}}',
   byYou: 'by you',
   time: { yesterday: 'yesterday {{time}}', tomorrow: 'tomorrow {{time}}' },
-  doseLine: '{{entry}}, {{time}} {{author}}',
   form: {
     liquid: 'Liquid',
     drops: 'Drops',
@@ -59,6 +58,7 @@ export default {
   confirm: {
     title: { tooSoon: 'Close to another dose', tooMany: 'Over the limit for 24 hours' },
     unsyncedTitle: 'Check before giving',
+    dose: '{{entry}}, given {{time}} {{author}}',
     gap: 'Doses of {{name}} should be at least {{duration}} apart.',
     count_one: 'The limit for {{name}} is {{count}} dose in 24 hours.',
     count_other: 'The limit for {{name}} is {{count}} doses in 24 hours.',
@@ -70,8 +70,8 @@ export default {
   conflict: {
     tooSoon: '{{baby}} has doses of {{name}} too close together.',
     tooMany: '{{baby}} has too many doses of {{name}} in 24 hours.',
-    advice:
-      'If each was given, call your doctor or a poison center now. If one is a duplicate, delete it.',
+    limitAdvice: 'If each was given, call your doctor or a poison center now.',
+    duplicateAdvice: 'If each was given and that wasn’t the plan, call your doctor or pharmacist.',
     dismiss: 'Dismiss',
   },
   list: {
@@ -99,7 +99,7 @@ export default {
     labelConfirmedSummary: 'Or what your doctor told you',
     labelRequired: 'Check the label, then turn this on.',
     defaultLimit:
-      'The usual limit for {{name}} at this age is {{count}} doses in 24 hours, {{hours}} hours apart.',
+      'The usual limit for {{name}} is {{count}} doses in 24 hours, {{hours}} hours apart.',
     hasEndDate: 'Ends on a date',
     endDate: 'Last day',
     endDateInPast: 'Choose today or a later day.',

@@ -39,7 +39,7 @@ export default {
     fever: 'Call the doctor if it lasts over 24 hours, your baby seems unwell or you’re worried.',
   },
   earlierReading: 'It was {{value}}, {{timeSince}}.',
-  rangeLabel: 'Chart range',
+  changeRange: '{{range}}, change chart range',
   range_one: '24 hours',
   range_other: '{{count}} days',
   chart: {

@@ -4,15 +4,8 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Pill from 'lucide-react-native/icons/pill';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useTranslation } from 'react-i18next';
-import {
-  ActionButton,
-  EmptyView,
-  ListPanel,
-  ListRow,
-  LoadingView,
-  Panel,
-  Row,
-} from '@components/ui';
+import { StyleSheet } from 'react-native';
+import { ActionButton, EmptyView, ListPanel, ListRow, LoadingView, Row } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { useDatabaseStatus } from '@hooks/useRecords';
 import { DoseConflictNotices } from '@screens/medications/components/DoseConflictNotices';
@@ -30,19 +23,15 @@ const RECENT_READING_COUNT = 5;
 function NoReadings() {
   const { t } = useTranslation('temperature');
   const isHistoryLoaded = useDatabaseStatus((status) => status.isHistoryLoaded);
-  return (
-    <Panel>
-      {isHistoryLoaded ? (
-        <EmptyView
-          icon={Thermometer}
-          accent="health"
-          title={t('empty.title')}
-          message={t('empty.message')}
-        />
-      ) : (
-        <LoadingView />
-      )}
-    </Panel>
+  return isHistoryLoaded ? (
+    <EmptyView
+      icon={Thermometer}
+      accent="health"
+      title={t('empty.title')}
+      message={t('empty.message')}
+    />
+  ) : (
+    <LoadingView />
   );
 }
 
@@ -59,10 +48,10 @@ export function NowSection({ baby }: { baby: Baby }) {
     navigation.navigate('Entry', { babyId: baby.id, type, initialValues });
 
   const footer = (
-    <Row>
+    <Row wrap>
       <ActionButton
         main
-        fill
+        style={styles.footerButton}
         emphasis="tinted"
         accent="health"
         icon={Pill}
@@ -71,7 +60,7 @@ export function NowSection({ baby }: { baby: Baby }) {
       />
       <ActionButton
         main
-        fill
+        style={styles.footerButton}
         accent="health"
         icon={Thermometer}
         label={t('temperature')}
@@ -116,3 +105,5 @@ export function NowSection({ baby }: { baby: Baby }) {
     </HealthFrame>
   );
 }
+
+const styles = StyleSheet.create({ footerButton: { flexGrow: 1 } });

@@ -1,6 +1,6 @@
 import { isDoseDue, listMedicineStatuses, type Baby } from '@moonwren/core';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import type { ReactNode } from 'react';
 import { ListPanel } from '@components/ui';
 import { useBabies, useSelectedBaby } from '@hooks/useBabies';
 import { useNow } from '@hooks/useNow';
@@ -24,33 +24,48 @@ function BabyDueMedicines({ baby, showsName }: { baby: Baby; showsName: boolean 
     navigation.navigate('Health', { section: 'medicines' });
   }
 
+  if (statuses.length === 0) {
+    return null;
+  }
   return (
     <>
-      <DoseConflictNotices baby={baby} history={history} />
-      {statuses.length > 0 && (
-        <>
-          <DoseSyncNotice babyId={baby.id} isQuiet />
-          <ListPanel>
-            {statuses.map((status) => (
-              <MedicineStatusRow
-                key={status.key}
-                status={status}
-                now={now}
-                babyName={showsName ? baby.name : undefined}
-                isCompact
-                onPress={openMedicines}
-              />
-            ))}
-          </ListPanel>
-        </>
-      )}
+      <DoseSyncNotice babyId={baby.id} isQuiet />
+      <ListPanel>
+        {statuses.map((status) => (
+          <MedicineStatusRow
+            key={status.key}
+            status={status}
+            now={now}
+            babyName={showsName ? baby.name : undefined}
+            isCompact
+            onPress={openMedicines}
+          />
+        ))}
+      </ListPanel>
     </>
   );
 }
 
-/** For Today in every mode: each baby's doses that are due, that must wait, or that conflict. */
-export const DueMedicines = memo(function DueMedicinesView() {
+function BabyDoseConflicts({ baby }: { baby: Baby }) {
+  return <DoseConflictNotices baby={baby} history={useMedicationHistory(baby)} />;
+}
+
+/**
+ * For Today in every mode, and for every baby: doses that conflict go above `children`, and doses
+ * that are due or must wait go below.
+ */
+export function DueMedicines({ children }: { children?: ReactNode }) {
   const babies = useBabies();
   const showsName = useUser().mode !== 'baby' || babies.length > 1;
-  return babies.map((baby) => <BabyDueMedicines key={baby.id} baby={baby} showsName={showsName} />);
-});
+  return (
+    <>
+      {babies.map((baby) => (
+        <BabyDoseConflicts key={baby.id} baby={baby} />
+      ))}
+      {children}
+      {babies.map((baby) => (
+        <BabyDueMedicines key={baby.id} baby={baby} showsName={showsName} />
+      ))}
+    </>
+  );
+}

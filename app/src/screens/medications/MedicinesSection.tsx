@@ -4,6 +4,7 @@ import { partition } from 'es-toolkit';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pill from 'lucide-react-native/icons/pill';
 import { useTranslation } from 'react-i18next';
+import { NotificationPermissionNotice } from '@components/NotificationPermissionNotice';
 import { ActionButton, EmptyView, LoadingView, Row } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { useBabyEvents, useDatabaseStatus } from '@hooks/useRecords';
@@ -31,6 +32,7 @@ export function MedicinesSection({ baby }: { baby: Baby }) {
   const statuses = partition(listMedicineStatuses(history, now), (status) =>
     isDoseDue(status, now),
   ).flat();
+  const hasReminders = statuses.some(({ schedule, dueAt }) => dueAt && schedule?.hasReminders);
   const isEmpty = statuses.length === 0 && doses.length === 0;
 
   const footer = (
@@ -61,6 +63,7 @@ export function MedicinesSection({ baby }: { baby: Baby }) {
       {statuses.map((status) => (
         <MedicinePanel key={status.key} babyId={babyId} status={status} now={now} />
       ))}
+      {hasReminders && <NotificationPermissionNotice />}
       <RecentEvents title={t('list.recentDoses')} events={doses} />
       {isEmpty && !isHistoryLoaded && <LoadingView />}
       {isEmpty && isHistoryLoaded && (

@@ -17,6 +17,8 @@ import { joinDetails } from '@i18n/joinDetails';
 
 const t = i18n.getFixedT(null, 'medications');
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** "paracetamol", or the typed name of a medicine that is not in the catalog. */
 export function formatIngredients(medicine: Medicine): string {
   return identifyMedicine(medicine).ingredients.join(', ') || medicine.medName;
@@ -46,7 +48,7 @@ export function formatDoseTitle({ medName, dose }: Pick<Dose, 'medName' | 'dose'
 /** For use inside a sentence: "15:30", "yesterday 23:10" or "Dec 9, 08:00". */
 export function formatDoseTime(instant: Instant, now: Instant): string {
   const dayOffset = countDaysBetween(toLocalDate(now), toLocalDate(instant));
-  const time = formatClockTime(instant);
+  const time = formatClockTime(instant).replace(' ', NO_BREAK_SPACE);
   if (Math.abs(dayOffset) === 1) {
     return t(dayOffset < 0 ? 'time.yesterday' : 'time.tomorrow', { time });
   }

@@ -11,7 +11,7 @@ import { useWindowDimensions } from 'react-native';
 import { ActionButton, ListRow, Typography } from '@components/ui';
 import { joinDetails } from '@i18n/joinDetails';
 import { formatDoseTime, formatMedicineName } from '../formatMedicine';
-import { useDoseFormatter } from '../hooks/useDoseFormatter';
+import { useDoseAttribution } from '../hooks/useDoseAttribution';
 import { useMarkGiven } from '../hooks/useMarkGiven';
 
 interface MedicineStatusRowProps {
@@ -70,7 +70,7 @@ export function MedicineStatusRow({
 }: MedicineStatusRowProps) {
   const { t } = useTranslation('medications');
   const { width, fontScale } = useWindowDimensions();
-  const { getAttribution } = useDoseFormatter();
+  const getAttribution = useDoseAttribution();
   const { medicine, schedule, lastDose, doseCount, notBefore, canMarkGiven } = status;
   const summary = lastDose
     ? t(isSameMedicine(lastDose, medicine) ? 'status.given' : 'status.otherGiven', {

@@ -13,8 +13,8 @@ import { getDoseSyncState } from '@services/doseSyncState';
 import { readMedicationHistory } from '@services/medicationHistory';
 import { getCurrentInstant } from '@store/clock';
 import { requestConfirmation } from '@store/confirmationStore';
-import { formatIngredients } from '../formatMedicine';
-import { useDoseFormatter } from './useDoseFormatter';
+import { formatDoseTitle, formatIngredients } from '../formatMedicine';
+import { useDoseAttribution } from './useDoseAttribution';
 
 const t = i18n.getFixedT(null, 'medications');
 
@@ -34,7 +34,7 @@ function formatLimit({ kind, limit }: DoseConflict): string {
  */
 export function useConfirmDose() {
   const session = useSession();
-  const { formatDoseLines } = useDoseFormatter();
+  const getAttribution = useDoseAttribution();
 
   return async function confirmDose(dose: Dose, { hasSyncFailed = false } = {}): Promise<boolean> {
     const history = readMedicationHistory(session.database, dose.babyId, dose.start);
@@ -45,11 +45,15 @@ export function useConfirmDose() {
     const now = getCurrentInstant();
     const isOutdated = getDoseSyncState(session, dose.babyId, now) !== 'current';
     const limits = uniqBy(conflicts, ({ kind }) => kind).map(formatLimit);
-    const otherDoses = listConflictDoses(conflicts).filter(({ id }) => id !== dose.id);
+    const doseLines = listConflictDoses(conflicts)
+      .filter(({ id }) => id !== dose.id)
+      .map((other) =>
+        t('confirm.dose', { entry: formatDoseTitle(other), ...getAttribution(other, now) }),
+      );
     return requestConfirmation({
       title: t(conflicts[0] ? `confirm.title.${conflicts[0].kind}` : 'confirm.unsyncedTitle'),
       message: compact([
-        formatDoseLines(otherDoses, now),
+        doseLines.join('\n'),
         limits.length > 0 && [...limits, t('confirm.advice')].join(' '),
         isOutdated && `${t('sync.staleTitle')} ${t('sync.stale')}`,
       ]).join('\n\n'),

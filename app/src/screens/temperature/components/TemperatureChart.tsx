@@ -32,7 +32,7 @@ interface TemperatureChartProps {
 }
 
 const PLOT_HEIGHT = 140;
-const TICK_COUNT = 3;
+const MAX_TICK_COUNT = 4;
 const TICK_CLOCK_TIMES = ['00:00', '06:00', '12:00', '18:00'];
 const MIN_DOMAIN_C = [37, 38.5];
 
@@ -74,6 +74,8 @@ export function TemperatureChart({ readings, doses, dayCount, now }: Temperature
   const lanes = groupDoseLanes(visibleDoses);
   const temperatures = visibleReadings.map(({ tempC }) => tempC);
   const axisValues = [...temperatures, ...MIN_DOMAIN_C].map(toAxisValue);
+  const axisMin = Math.floor(Math.min(...axisValues));
+  const axisMax = Math.ceil(Math.max(...axisValues));
   const summary = t('chart.summary', {
     range: rangeLabel,
     count: temperatures.length,
@@ -92,9 +94,9 @@ export function TemperatureChart({ readings, doses, dayCount, now }: Temperature
       <Plot
         summary={`${summary} ${t('chart.doses', { count: visibleDoses.length })}`}
         xDomain={[Date.parse(from), Date.parse(now)]}
-        yDomain={[Math.min(...axisValues), Math.max(...axisValues)]}
+        yDomain={[axisMin, axisMax]}
         xTicks={getTimeTicks(from, now, dayCount)}
-        tickCount={TICK_COUNT}
+        tickCount={Math.min(MAX_TICK_COUNT, axisMax - axisMin)}
         height={PLOT_HEIGHT + lanes.length * DOSE_LANE_HEIGHT}
         bottomMargin={SPACE.small + lanes.length * DOSE_LANE_HEIGHT}>
         {(area) => (
@@ -130,4 +132,4 @@ export function TemperatureChart({ readings, doses, dayCount, now }: Temperature
   );
 }
 
-const styles = StyleSheet.create({ legendItem: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ legendItem: { maxWidth: '100%', paddingRight: SPACE.tiny } });

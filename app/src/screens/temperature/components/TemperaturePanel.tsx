@@ -5,14 +5,16 @@ import {
   type Dose,
   type TemperatureReading,
 } from '@moonwren/core';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Panel, SegmentedControl, Typography } from '@components/ui';
+import { Chip, Column, Glyph, Panel, Row, Typography } from '@components/ui';
 import { useAuthorLabel } from '@hooks/useAuthorLabel';
 import { useNow } from '@hooks/useNow';
 import { useUnits } from '@hooks/useUser';
 import { formatTimeSince } from '@i18n/formatDuration';
 import { joinDetails } from '@i18n/joinDetails';
+import { SIZE } from '@theme/metrics';
 import { formatTemperature } from '../formatReading';
 import { TemperatureChart } from './TemperatureChart';
 
@@ -38,10 +40,23 @@ export function TemperaturePanel({ latestReading, readings, doses }: Temperature
     selectedDayCount ??
     CHART_DAY_COUNTS.find((count) => illnessMs <= count * DAY_MS) ??
     MAX_CHART_DAY_COUNT;
+  const rangeLabel = t('range', { count: dayCount });
   return (
     <Panel>
       <Column gap="none">
-        <Typography variant="hero">{formatTemperature(tempC, units)}</Typography>
+        <Row justify="space-between" wrap>
+          <Typography variant="hero">{formatTemperature(tempC, units)}</Typography>
+          <Chip
+            label={rangeLabel}
+            aria-label={t('changeRange', { range: rangeLabel })}
+            leading={<Glyph icon={ChevronsUpDown} tone="textSoft" size={SIZE.smallIcon} />}
+            onPress={() =>
+              setSelectedDayCount(
+                CHART_DAY_COUNTS.find((count) => count > dayCount) ?? CHART_DAY_COUNTS[0],
+              )
+            }
+          />
+        </Row>
         <Typography variant="detail" tone="textSoft">
           {joinDetails(
             method && t(`method.${method}`),
@@ -51,12 +66,6 @@ export function TemperaturePanel({ latestReading, readings, doses }: Temperature
         </Typography>
       </Column>
       <TemperatureChart readings={readings} doses={doses} dayCount={dayCount} now={now} />
-      <SegmentedControl<number>
-        label={t('rangeLabel')}
-        options={CHART_DAY_COUNTS.map((count) => ({ value: count, label: t('range', { count }) }))}
-        value={dayCount}
-        onChange={setSelectedDayCount}
-      />
     </Panel>
   );
 }
