@@ -5,7 +5,7 @@ import { dateSchema } from '../records/fields';
 import { createRecordId, deriveRecordId } from '../records/ids';
 import { validateWithSchema, type ValidationResult } from '../records/validation';
 import { addDays, DAYS_PER_WEEK, type CalendarDate } from '../time';
-import { findActivePregnancy, getDueDate } from './gestation';
+import { findActivePregnancy, getDueDate, getPregnancySpan } from './gestation';
 import { pregnancySchema, type Pregnancy } from './schemas';
 
 export const DATING_METHODS = ['dueDate', 'lastPeriodStart'] as const;
@@ -27,6 +27,21 @@ export function getDatingLimits(method: DatingMethod, today: CalendarDate) {
   return method === 'dueDate'
     ? { minDate: getDueDate(minDate), maxDate: getDueDate(today) }
     : { minDate, maxDate: today };
+}
+
+/** Returns the latest plausible start among `periods` that follows every earlier pregnancy. */
+export function suggestLastPeriodStart(
+  periods: readonly { start: CalendarDate }[],
+  pregnancies: readonly Pregnancy[],
+  today: CalendarDate,
+): CalendarDate | undefined {
+  const { minDate, maxDate } = getDatingLimits('lastPeriodStart', today);
+  const endDates = pregnancies.map((pregnancy) => getPregnancySpan(pregnancy).end ?? today);
+  return periods
+    .map(({ start }) => start)
+    .filter((start) => minDate <= start && start <= maxDate && endDates.every((end) => end < start))
+    .sort()
+    .at(-1);
 }
 
 export function validatePregnancyInput(

@@ -41,7 +41,7 @@ export default {
     title: 'Pregnancy details',
     method: { label: 'Count from', dueDate: 'Due date', lastPeriodStart: 'Last period' },
     date: { dueDate: 'Due date', lastPeriodStart: 'First day of your last period' },
-    dateHint: 'If a scan gives you a different date, you can change it at any time.',
+    dateHint: 'You can correct this after a scan.',
     dateRange: 'Choose a date from {{minDate}} to {{maxDate}}.',
     fetusCount: {
       label: 'Expecting',
@@ -122,17 +122,17 @@ export default {
     heading: 'Take all the time you need',
     message:
       'Whatever has happened, you don’t have to explain. Weekly updates, timers and reminders will all stop right away.',
-    date: 'Date it ended',
+    date: 'End date',
     dateHint: 'Today is fine if you’re not sure.',
     logs: {
       label: 'Your logs',
       keep: 'Keep them',
       delete: 'Delete them',
-      keepHint: 'They stay out of sight, in More. You can read or delete them there later.',
+      keepHint: 'You can read or delete them later, in More.',
       deleteHint: 'This pregnancy and its logs are removed from all your devices.',
     },
     care: {
-      title: 'Your health still matters.',
+      title: 'Take care of yourself.',
       message:
         'Get emergency care for heavy bleeding, severe pain, fever, fainting or thoughts of harming yourself. Your midwife or doctor can also help you find someone to talk to.',
     },

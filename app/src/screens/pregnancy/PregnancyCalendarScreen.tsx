@@ -10,11 +10,13 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MonthGrid, type DayAppearance } from '@components/MonthGrid';
 import { ActionButton, Panel, Screen } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
 import { i18n } from '@i18n/i18n';
 import { useDayLogs } from '@screens/dayLog/hooks/useDayLogs';
+import { SPACE } from '@theme/metrics';
 import { CalendarLegend, DUE_DATE_ACCENT } from './components/CalendarLegend';
 import { MilestoneList } from './components/MilestoneList';
 import { NoPregnancyView } from './components/NoPregnancyView';
@@ -65,7 +67,7 @@ function PregnancyCalendar({ dueDate }: { dueDate: CalendarDate }) {
       title={t('tabs.Calendar')}
       subtitle={formatPregnancyWeek(gestation)}
       accessory={accessory}>
-      <Panel>
+      <Panel style={styles.panel}>
         <MonthGrid
           month={month}
           onChangeMonth={setSelectedMonth}
@@ -90,3 +92,5 @@ export function PregnancyCalendarScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ panel: { paddingHorizontal: SPACE.tiny } });

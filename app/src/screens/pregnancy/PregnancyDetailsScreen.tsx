@@ -1,9 +1,14 @@
-import { applyEditedFields, type Pregnancy, type PregnancyDetails } from '@moonwren/core';
+import {
+  applyEditedFields,
+  getPregnancyStart,
+  type Pregnancy,
+  type PregnancyDetails,
+} from '@moonwren/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@components/form';
-import { ActionButton, Separator } from '@components/ui';
+import { ActionButton } from '@components/ui';
 import { useSaveChanges } from '@hooks/useSaveChanges';
 import { PregnancyFields } from './components/PregnancyFields';
 import { RequireActivePregnancy } from './components/RequireActivePregnancy';
@@ -14,7 +19,12 @@ function PregnancyDetailsForm({ pregnancy }: { pregnancy: Pregnancy }) {
   const { dispatch } = useNavigation();
   const saveChanges = useSaveChanges();
   const [opened] = useState({ fetusCount: 1, ...pregnancy });
-  const form = usePregnancyForm(opened);
+  const { dueDate, fetusCount } = opened;
+  const form = usePregnancyForm({
+    dueDate,
+    fetusCount,
+    lastPeriodStart: getPregnancyStart(dueDate),
+  });
 
   function saveDetails(details: PregnancyDetails) {
     const record = applyEditedFields<Pregnancy>(opened, { ...opened, ...details }, pregnancy);
@@ -24,7 +34,6 @@ function PregnancyDetailsForm({ pregnancy }: { pregnancy: Pregnancy }) {
   return (
     <FormScreen title={t('details.title')} form={form} onSubmit={saveDetails}>
       <PregnancyFields control={form.control} />
-      <Separator />
       <ActionButton
         emphasis="plain"
         label={t('ending.link')}

@@ -1,6 +1,12 @@
-import { buildActivePregnancy, type PregnancyDetails } from '@moonwren/core';
+import {
+  buildActivePregnancy,
+  suggestLastPeriodStart,
+  type PregnancyDetails,
+} from '@moonwren/core';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@components/form';
+import { useCurrentDate } from '@hooks/useNow';
+import { useRecords } from '@hooks/useRecords';
 import { useSaveChanges } from '@hooks/useSaveChanges';
 import { useSession } from '@hooks/useServices';
 import { returnToTab } from '@navigation/rootNavigation';
@@ -13,7 +19,12 @@ export function PregnancySetupScreen() {
   const { t } = useTranslation('pregnancy');
   const session = useSession();
   const saveChanges = useSaveChanges();
-  const form = usePregnancyForm();
+  const lastPeriodStart = suggestLastPeriodStart(
+    useRecords('periods'),
+    useRecords('pregnancies'),
+    useCurrentDate(),
+  );
+  const form = usePregnancyForm({ lastPeriodStart });
 
   function savePregnancy(details: PregnancyDetails) {
     const pregnancies = session.database.queryRecords('pregnancies');

@@ -16,6 +16,8 @@ import { joinDetails } from '@i18n/joinDetails';
 const t = i18n.getFixedT(null, 'pregnancy');
 
 const GRAMS_PER_KG = 1000;
+/** Fetal sizes are population estimates, so more digits would overstate their accuracy. */
+const SIZE_SIGNIFICANT_DIGITS = 2;
 
 /** "28w 3d". */
 export function formatGestation({ completedWeeks, extraDays }: Gestation): string {
@@ -38,12 +40,20 @@ export function formatSizeComparison(size: string | undefined, fetusCount = 1): 
   return size === undefined ? t('noSize') : t('size', { size, count: fetusCount });
 }
 
+function roundSize(value: number): number {
+  return Number(value.toPrecision(SIZE_SIGNIFICANT_DIGITS));
+}
+
+export function formatFetalLength(lengthCm: number, units: UnitSystem): string {
+  return formatRoundedQuantity('length', roundSize(lengthCm), units);
+}
+
 /** "670 g", "1.2 kg", "12 oz" or "2 lb 11 oz". */
 export function formatFetalWeight(grams: number, units: UnitSystem): string {
   const weightKg = grams / GRAMS_PER_KG;
   if (units === 'metric') {
     return weightKg < 1
-      ? t('weeks.grams', { grams })
+      ? t('weeks.grams', { grams: roundSize(grams) })
       : formatRoundedQuantity('weight', weightKg, units);
   }
   const totalOunces = Math.round(convertFromMetric(weightKg, 'lb') * OUNCES_PER_POUND);

@@ -1,8 +1,9 @@
 import { getGestation, PREGNANCY_LENGTH_DAYS, type Pregnancy } from '@moonwren/core';
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { Column, Panel, RingMeter, Row, Typography } from '@components/ui';
+import { Column, Glyph, Panel, RingMeter, Row, Typography } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
 import { joinDetails } from '@i18n/joinDetails';
 import {
@@ -13,8 +14,9 @@ import {
 } from '../formatPregnancy';
 import { getWeekContent } from '../weekContent';
 
-const MAX_RING_SIZE = 128;
-const RING_WINDOW_FRACTION = 1 / 3;
+const RING_SIZE = { regular: 128, compact: 96 };
+const MIN_REGULAR_WINDOW_WIDTH = 375;
+const NO_BREAK_SPACE = '\u00a0';
 const MAX_RING_FONT_SCALE = 1.3;
 /** Below this width, multiplied by the font scale, the text wraps under the ring. */
 const MIN_TEXT_WIDTH = 128;
@@ -24,7 +26,7 @@ export function WeekCard({ pregnancy: { dueDate, fetusCount } }: { pregnancy: Pr
   const { t } = useTranslation('pregnancy');
   const { navigate } = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const ringSize = Math.min(MAX_RING_SIZE, width * RING_WINDOW_FRACTION);
+  const ringSize = RING_SIZE[width >= MIN_REGULAR_WINDOW_WIDTH ? 'regular' : 'compact'];
   const today = useCurrentDate();
   const gestation = getGestation(dueDate, today);
   const { size, summary } = getWeekContent(gestation.week);
@@ -48,12 +50,20 @@ export function WeekCard({ pregnancy: { dueDate, fetusCount } }: { pregnancy: Pr
           fill
           style={{ minWidth: Math.min(MIN_TEXT_WIDTH * fontScale, width - ringSize) }}>
           <Typography variant="smallLabel" tone="brand">
-            {joinDetails(trimester, formatGestation(gestation))}
+            {joinDetails(trimester, formatGestation(gestation).replace(' ', NO_BREAK_SPACE))}
           </Typography>
           <Typography variant="strong">{comparison}</Typography>
-          <Typography variant="detail" tone="textSoft">
-            {`${summary}\n${countdown}`}
-          </Typography>
+          <Column gap="none">
+            <Typography variant="detail" tone="textSoft">
+              {summary}
+            </Typography>
+            <Row justify="space-between">
+              <Typography variant="detail" tone="textSoft">
+                {countdown}
+              </Typography>
+              <Glyph icon={ChevronRight} tone="textMuted" />
+            </Row>
+          </Column>
         </Column>
       </Row>
     </Panel>

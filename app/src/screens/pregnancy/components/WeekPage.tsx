@@ -13,9 +13,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, FigureRow, Glyph, Panel, Row, Separator, Typography } from '@components/ui';
 import { useUnits } from '@hooks/useUser';
-import { formatRoundedQuantity } from '@i18n/formatQuantity';
 import { formatCalendarDate } from '@i18n/formatTime';
-import { formatFetalWeight, formatSizeComparison } from '../formatPregnancy';
+import { formatFetalLength, formatFetalWeight, formatSizeComparison } from '../formatPregnancy';
 import type { WeekContent } from '../weekContent';
 import { SizeIllustration } from './SizeIllustration';
 
@@ -38,7 +37,7 @@ function SizePanel({ pregnancy: { dueDate, fetusCount }, content }: WeekPageProp
   const figures = compact([
     lengthCm &&
       lengthBasis && {
-        value: formatRoundedQuantity('length', lengthCm, units),
+        value: formatFetalLength(lengthCm, units),
         label: t(`weeks.length.${lengthBasis}`),
       },
     weightGrams && { value: formatFetalWeight(weightGrams, units), label: t('weeks.weight') },

@@ -7,9 +7,9 @@ import {
 import { useValidatedForm } from '@components/form';
 import { getCurrentInstant } from '@store/clock';
 
-export function usePregnancyForm({ dueDate, fetusCount = 1 }: Partial<PregnancyDetails> = {}) {
+export function usePregnancyForm({ fetusCount = 1, ...dates }: Omit<PregnancyInput, 'method'>) {
   return useValidatedForm<PregnancyInput, PregnancyDetails>(
-    { method: 'dueDate', dueDate, fetusCount },
+    { method: 'dueDate', fetusCount, ...dates },
     (values) => validatePregnancyInput(values, toLocalDate(getCurrentInstant())),
   );
 }
