@@ -5,7 +5,7 @@ import { DAY_MS, DAYS_PER_WEEK, HOUR_MS } from '../time';
 import type { PumpSession } from './schemas';
 import { getPumpedMl } from './volume';
 
-export const YIELD_BUCKET_HOURS = 4;
+const YIELD_BUCKET_HOURS = 4;
 /** Today and the two full weeks before it. */
 export const WEEKLY_AVERAGE_DAY_COUNT = 2 * DAYS_PER_WEEK + 1;
 
@@ -48,10 +48,14 @@ export function calculateSessionAverageMl(sessions: readonly PumpSession[]): num
   return volumesMl.length > 0 ? mean(volumesMl) : undefined;
 }
 
-/** Leaves out a day whose sessions all lack a volume: its total is unknown, not 0. */
+/** The total of a day whose sessions all lack a volume is unknown, not 0. */
+export function isDayVolumeKnown(sessions: readonly PumpSession[]): boolean {
+  return sessions.length === 0 || sessions.some(hasPumpedVolume);
+}
+
 export function calculateDailyPumpedMl(days: readonly PumpDay[]): number | undefined {
   return calculateDailyAverage(
-    days.filter(({ events }) => events.length === 0 || events.some(hasPumpedVolume)),
+    days.filter(({ events }) => isDayVolumeKnown(events)),
     ({ events }) => sumPumpedVolumes(events).totalMl,
   );
 }
@@ -73,10 +77,25 @@ export function calculateYieldByTimeOfDay(sessions: readonly PumpSession[]) {
   );
   return range(0, DAY_MS / HOUR_MS, YIELD_BUCKET_HOURS).map((startHour, bucketIndex) => ({
     startHour,
+    endHour: startHour + YIELD_BUCKET_HOURS,
     averageMl: calculateSessionAverageMl(buckets[bucketIndex] ?? []),
   }));
 }
 
 export function sumBreastMilkMl(bottles: readonly BabyEventOf<'feed_bottle'>[]): number {
   return sumBy(bottles, ({ milkType, amountMl }) => (milkType === 'breast_milk' ? amountMl : 0));
+}
+
+/** Returns daily means over the full days with a known pumped volume, if there are any. */
+export function compareWithIntake(
+  pumpDays: readonly PumpDay[],
+  bottleDays: readonly TrendDay<BabyEventOf<'feed_bottle'>>[],
+) {
+  const days = pumpDays.filter(({ isAveraged, events }) => isAveraged && isDayVolumeKnown(events));
+  const dates = new Set(days.map(({ date }) => date));
+  const bottles = bottleDays.filter(({ date }) => dates.has(date)).flatMap(({ events }) => events);
+  const pumpedMl = calculateDailyPumpedMl(days);
+  return pumpedMl === undefined
+    ? undefined
+    : { pumpedMl, fedMl: sumBreastMilkMl(bottles) / days.length, dayCount: days.length };
 }

@@ -99,6 +99,11 @@ export class StashIndex {
     }
   }
 
+  /** True if no container is known, not even an empty one. */
+  isEmpty(): boolean {
+    return this.states.size === 0;
+  }
+
   getState(containerId: string): ContainerState | undefined {
     return this.states.get(containerId);
   }

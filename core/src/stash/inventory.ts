@@ -1,8 +1,8 @@
 import { partition, sortBy, sumBy } from 'es-toolkit';
-import { DAY_MS, getElapsedMs, HOUR_MS, type Instant } from '../time';
+import { DAY_MS, getElapsedMs, HOUR_MS, toInstant, type Instant } from '../time';
 import type { ContainerState } from './fold';
 import type { MilkLocation } from './schemas';
-import { getFrozenBestBy } from './shelfLife';
+import { createShelfLife, getFrozenBestBy } from './shelfLife';
 import { isMeasurableVolume, roundVolume } from './volume';
 
 const EXPIRY_WARNING_LEAD_MS: Record<MilkLocation, number> = {
@@ -47,6 +47,10 @@ export function isReadyToFeed(state: ContainerState, now: Instant): boolean {
 export function getBestBy(state: ContainerState, now: Instant): Instant | undefined {
   const bestBy = getFrozenBestBy(state.pumpedAt);
   return isFrozen(state) && now < bestBy && bestBy < state.useBy ? bestBy : undefined;
+}
+
+export function getInitialUseBy(pumpedAt: Instant, location: MilkLocation): Instant {
+  return toInstant(createShelfLife(pumpedAt, location).expiresAtMs);
 }
 
 export function sortByUseOrder(states: readonly ContainerState[]): ContainerState[] {

@@ -6,17 +6,29 @@ import { deriveRecordId } from '../records/ids';
 import { convertFromMetric, convertToMetric, toRoundedValue, type Unit } from '../units';
 import { deleteContainerMilk } from './actions';
 import type { ContainerState } from './fold';
-import { milkAmountSchema, type MilkContainer, type MilkLocation } from './schemas';
+import { MILK_LOCATIONS, milkAmountSchema, type MilkContainer } from './schemas';
 import { isMeasurableVolume, roundVolume } from './volume';
 
 export const MAX_SPLIT_COUNT = 6;
 
-/** The amounts of the containers that a session of `pumpedMl` is split over. */
-export function createSplitSchema(pumpedMl: number) {
-  return z.array(milkAmountSchema).check((context) => {
-    if (isMeasurableVolume(sum(context.value) - pumpedMl)) {
-      const path = [context.value.length - 1];
-      context.issues.push({ code: 'custom', message: 'exceeds_total', path, input: context.value });
+/** `feed`: the milk is fed at once and never enters the stash. */
+export const MILK_DESTINATIONS = [...MILK_LOCATIONS, 'feed'] as const;
+
+const storageSchema = z.object({
+  destination: z.enum(MILK_DESTINATIONS).optional(),
+  /** The amount of each container; empty for one container with all the milk. */
+  splitMl: z.array(milkAmountSchema),
+});
+export type SessionStorage = z.infer<typeof storageSchema>;
+
+/** The rules for storing the milk of a session of `pumpedMl`. */
+export function createStorageSchema(pumpedMl: number) {
+  return storageSchema.superRefine(({ destination, splitMl }, context) => {
+    if (destination !== undefined && !isMeasurableVolume(pumpedMl)) {
+      context.addIssue({ code: 'custom', message: 'missing_volume', path: ['destination'] });
+    } else if (isMeasurableVolume(sum(splitMl) - pumpedMl)) {
+      const path = ['splitMl', splitMl.length - 1];
+      context.addIssue({ code: 'custom', message: 'exceeds_total', path });
     }
   });
 }
@@ -35,16 +47,19 @@ function getPumpedAt({ start, end }: PumpSession) {
 /** Ids are derived from the session's, so two offline devices that store it make one set. */
 export function createSessionContainers(
   session: PumpSession,
-  initialLocation: MilkLocation,
-  amountsMl: readonly number[] = [getPumpedMl(session) ?? 0],
+  { destination, splitMl }: SessionStorage,
 ): MilkContainer[] {
+  if (destination === undefined || destination === 'feed') {
+    return [];
+  }
+  const amountsMl = splitMl.length > 0 ? splitMl : [getPumpedMl(session) ?? 0];
   return amountsMl.filter(isMeasurableVolume).map((amountMl, index) => ({
     id: deriveRecordId('milkContainer', session.id, String(index)),
     babyId: session.babyId,
     sessionId: session.id,
     pumpedAt: getPumpedAt(session),
     initialMl: roundVolume(amountMl),
-    initialLocation,
+    initialLocation: destination,
     updatedAt: session.updatedAt,
     deleted: false,
   }));

@@ -1,6 +1,6 @@
 import type { TimerPresentation } from '@screens/timers/types';
 
 export const pumpTimerPresentation: TimerPresentation<'pump'> = {
-  getRoute: () => ({ name: 'Pumping', params: undefined }),
+  getRoute: ({ babyId }) => ({ name: 'PumpTimer', params: { babyId } }),
   getRouteAfterStop: ({ id }) => ({ name: 'Entry', params: { eventId: id } }),
 };

@@ -1,7 +1,7 @@
 import {
   convertToMetric,
   createSessionContainers,
-  createSplitSchema,
+  createStorageSchema,
   reconcileSessionContainers,
   splitVolume,
   toDisplayValue,
@@ -16,7 +16,7 @@ import {
   getInstant,
 } from './builders';
 
-function storeSession(amountsMl) {
+function storeSession(splitMl = [], destination = 'fridge') {
   let session = buildRecord({
     type: 'pump',
     start: getInstant(0),
@@ -24,7 +24,7 @@ function storeSession(amountsMl) {
     leftMl: 60,
     rightMl: 40,
   });
-  const containers = createSessionContainers(session, 'fridge', amountsMl);
+  const containers = createSessionContainers(session, { destination, splitMl });
   const store = createStore(...containers);
   function editSession(fields) {
     const edited = { ...session, ...fields };
@@ -37,7 +37,7 @@ function storeSession(amountsMl) {
 }
 
 test('milk fed at once, 100 ml stored, edited to 80 and deleted gives 0, 100, 80 and 0', () => {
-  expect(storeSession([]).getTotalMl()).toBe(0);
+  expect(storeSession([], 'feed').getTotalMl()).toBe(0);
   const { getTotalMl, editSession } = storeSession();
   expect([getTotalMl(), editSession({ leftMl: 40 }), editSession({ deleted: true })]).toEqual([
     100, 80, 0,
@@ -83,7 +83,7 @@ test('deleting a session keeps the milk that was combined into its container', (
 
 test('two devices that store one session make one container', () => {
   const { session, saveRecords, getTotalMl } = storeSession();
-  saveRecords(createSessionContainers(session, 'freezer'));
+  saveRecords(createSessionContainers(session, { destination: 'freezer', splitMl: [] }));
   expect(getTotalMl()).toBe(100);
 });
 
@@ -91,8 +91,8 @@ test('a split adds up to the total and cannot exceed it', () => {
   expect(splitVolume(100, 3, 'ml')).toEqual([33, 33, 34]);
   const partsMl = splitVolume(convertToMetric(5, 'flOz'), 3, 'flOz');
   expect(partsMl.map((partMl) => toDisplayValue(partMl, 'flOz'))).toEqual([1.67, 1.67, 1.66]);
-  expect(validateWithSchema(createSplitSchema(100), [60, 40]).success).toBe(true);
-  expect(validateWithSchema(createSplitSchema(100), [60, 50]).issues).toMatchObject([
+  expect(validateWithSchema(createStorageSchema(100), { splitMl: [60, 40] }).success).toBe(true);
+  expect(validateWithSchema(createStorageSchema(100), { splitMl: [60, 50] }).issues).toMatchObject([
     { path: '1', code: 'exceeds_total' },
   ]);
 });
