@@ -3,11 +3,12 @@ import { getNextUpdatedAt, pickLaterVersion } from '../records/versions';
 import { getElapsedMs, type Instant } from '../time';
 import type { PregnancyEvent, PregnancyEventOf } from './schemas';
 
-export type WellnessTimerType = 'kick_count' | 'contraction';
+export const WELLNESS_TIMER_TYPES = ['kick_count', 'contraction'] as const;
+export type WellnessTimerType = (typeof WELLNESS_TIMER_TYPES)[number];
 export type WellnessTimer = PregnancyEventOf<WellnessTimerType>;
 
 export function isWellnessTimerType(type: string): type is WellnessTimerType {
-  return type === 'kick_count' || type === 'contraction';
+  return WELLNESS_TIMER_TYPES.some((timerType) => timerType === type);
 }
 
 export function isWellnessTimer(event: PregnancyEvent): event is WellnessTimer {

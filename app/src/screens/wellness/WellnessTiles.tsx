@@ -1,5 +1,50 @@
-import type { Pregnancy } from '@moonwren/core';
+import { WELLNESS_TIMER_TYPES, type Pregnancy } from '@moonwren/core';
+import { useNavigation } from '@react-navigation/native';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionButton, Row } from '@components/ui';
+import { SIZE, SPACE } from '@theme/metrics';
+import { TrackerTile } from './components/TrackerTile';
+import { WellnessWarnings } from './components/WellnessWarnings';
+import { useWellnessPreferences } from './hooks/useWellnessPreferences';
+import { TIMER_ROUTES, WELLNESS_STYLES } from './presentations';
 
-export function WellnessTiles(_props: { pregnancy: Pregnancy }) {
-  return null;
+export function WellnessTiles({ pregnancy }: { pregnancy: Pregnancy }) {
+  const { t } = useTranslation('wellness');
+  const navigation = useNavigation();
+  const { visibleTrackers } = useWellnessPreferences();
+  const params = { pregnancyId: pregnancy.id };
+  return (
+    <>
+      <WellnessWarnings pregnancy={pregnancy} />
+      <Row gap="medium" align="stretch" wrap>
+        {visibleTrackers.map((type) => (
+          <TrackerTile key={type} pregnancy={pregnancy} type={type} />
+        ))}
+      </Row>
+      <Row gap="medium" align="stretch">
+        {WELLNESS_TIMER_TYPES.map((type) => (
+          <ActionButton
+            key={type}
+            {...WELLNESS_STYLES[type]}
+            fill
+            label={t(`timer.title.${type}`)}
+            style={styles.timerButton}
+            onPress={() => navigation.navigate(TIMER_ROUTES[type], params)}
+          />
+        ))}
+      </Row>
+      <ActionButton
+        emphasis="neutral"
+        icon={SlidersHorizontal}
+        label={t('overviewLink')}
+        onPress={() => navigation.navigate('Wellness', params)}
+      />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  timerButton: { minHeight: SIZE.mainButton, paddingHorizontal: SPACE.tiny },
+});

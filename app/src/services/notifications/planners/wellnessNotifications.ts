@@ -1,3 +1,74 @@
+import {
+  addDays,
+  findActivePregnancy,
+  isWellnessTimer,
+  toLocalDate,
+  toLocalInstant,
+  type Instant,
+} from '@moonwren/core';
+import { range } from 'es-toolkit';
+import { formatClockTime } from '@i18n/formatTime';
+import { i18n } from '@i18n/i18n';
+import { createRouteData } from '@navigation/notificationRoute';
+import type { LocalNotification } from '@platform/notifications';
+import { TIMER_ROUTES } from '@screens/wellness/presentations';
+import { readUser } from '../../currentUser';
+import type { UserSession } from '../../types';
 import type { NotificationPlanner } from '../types';
 
-export const planWellnessNotifications: NotificationPlanner = () => [];
+const t = i18n.getFixedT(null, 'wellness');
+
+/** The reminder continues for this long while the app stays closed. */
+const PLANNED_DAY_COUNT = 7;
+
+function planVitaminReminders(
+  session: UserSession,
+  pregnancyId: string,
+  now: Instant,
+): LocalNotification[] {
+  const clockTime = readUser(session).wellness?.vitaminReminderTime;
+  if (clockTime === undefined) {
+    return [];
+  }
+  const today = toLocalDate(now);
+  const takenDates = session.database
+    .queryRecords('pregnancyEvents', { types: ['vitamin'], from: toLocalInstant(today) })
+    .map(({ start }) => toLocalDate(start));
+  return range(PLANNED_DAY_COUNT)
+    .map((dayOffset) => addDays(today, dayOffset))
+    .filter((date) => !takenDates.includes(date))
+    .map((date) => ({
+      kind: 'reminder',
+      id: `vitamin/${date}`,
+      title: t('notification.vitamin.title'),
+      body: t('notification.vitamin.body'),
+      triggerAt: toLocalInstant(date, clockTime),
+      data: createRouteData('WellnessTracker', { pregnancyId, type: 'vitamin' }),
+    }));
+}
+
+function planRunningTimers({ database }: UserSession, pregnancyId: string): LocalNotification[] {
+  return database
+    .queryRecords('pregnancyEvents', { running: true })
+    .filter(isWellnessTimer)
+    .filter((timer) => timer.pregnancyId === pregnancyId)
+    .map(({ id, type, start }) => ({
+      kind: 'timer',
+      id: `wellnessTimer/${id}`,
+      title: t('notification.timer.title'),
+      body: t('notification.timer.body', { time: formatClockTime(start) }),
+      clockStart: start,
+      data: createRouteData(TIMER_ROUTES[type], { pregnancyId }),
+    }));
+}
+
+/** These show on the lock screen, so no text refers to a pregnancy. */
+export const planWellnessNotifications: NotificationPlanner = (session, now) => {
+  const pregnancy = findActivePregnancy(session.database.queryRecords('pregnancies'));
+  return pregnancy === undefined
+    ? []
+    : [
+        ...planVitaminReminders(session, pregnancy.id, now),
+        ...planRunningTimers(session, pregnancy.id),
+      ];
+};

@@ -1,0 +1,63 @@
+import type { Pregnancy, WellnessTimer, WellnessTimerType } from '@moonwren/core';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyView, GlyphButton, Screen } from '@components/ui';
+import { useDatabaseStatus } from '@hooks/useRecords';
+import { useScreenAwake } from '@hooks/useScreenAwake';
+import { WELLNESS_STYLES } from '../presentations';
+import { EventHistory } from './EventHistory';
+
+interface TimerScreenProps {
+  pregnancy: Pregnancy;
+  type: WellnessTimerType;
+  timers: readonly WellnessTimer[];
+  keepsScreenAwake: boolean;
+  controls: ReactNode;
+  children: ReactNode;
+}
+
+/** Advice and history above a timer's controls. A past pregnancy has the history alone. */
+export function TimerScreen({
+  pregnancy,
+  type,
+  timers,
+  keepsScreenAwake,
+  controls,
+  children,
+}: TimerScreenProps) {
+  const { t } = useTranslation('wellness');
+  const navigation = useNavigation();
+  const isActive = pregnancy.status === 'active';
+  const isHistoryLoaded = useDatabaseStatus((status) => status.isHistoryLoaded);
+  const stoppedTimers = useMemo(() => timers.filter(({ end }) => end !== undefined), [timers]);
+  useScreenAwake(isActive && keepsScreenAwake);
+
+  if (!isActive) {
+    return (
+      <Screen title={t(`timer.historyTitle.${type}`)} scrollable={false}>
+        <EventHistory events={timers}>
+          {isHistoryLoaded && timers.length === 0 && (
+            <EmptyView {...WELLNESS_STYLES[type]} title={t('empty.title')} />
+          )}
+        </EventHistory>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t(`timer.title.${type}`)}
+      accessory={
+        <GlyphButton
+          icon={Plus}
+          label={t(`add.${type}`)}
+          onPress={() => navigation.navigate('WellnessEntry', { pregnancyId: pregnancy.id, type })}
+        />
+      }
+      footer={controls}
+      scrollable={false}>
+      <EventHistory events={stoppedTimers}>{children}</EventHistory>
+    </Screen>
+  );
+}
