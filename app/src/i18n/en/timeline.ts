@@ -38,8 +38,8 @@ export default {
     keepBoth: 'Keep both',
     merged: 'Merged into one entry',
     keptBoth: 'Both entries kept',
-    stoppedTitle: 'Check this entry’s end',
-    stopped: 'The timer for {{times}} was stopped because another one started.',
+    stoppedTitle: 'Check {{times}}.',
+    stopped: 'Its timer stopped when another one started.',
     keep: 'Keep',
   },
 };

@@ -9,7 +9,6 @@ import {
   type GrowthMeasure,
 } from '@moonwren/core';
 import { differenceWith, isEqual } from 'es-toolkit';
-import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -42,17 +41,7 @@ export function GrowthForm(props: EventFormProps<'growth'>) {
     const result = validateDraft('babyEvents', draft);
     return result.success ? validateMeasurementDate(getBaby(result.record), result.record) : result;
   });
-  const { control, subscribe, trigger, getFieldState } = form;
-  // An error at the weight can be resolved in another field, which revalidates only itself.
-  useEffect(
-    () =>
-      subscribe({
-        name: ['heightCm', 'headCm'],
-        formState: { values: true },
-        callback: () => getFieldState('weightKg').invalid && trigger('weightKg'),
-      }),
-    [subscribe, trigger, getFieldState],
-  );
+  const { control } = form;
   const history = useBabyEvents({
     babyIds: [useWatch({ control, name: 'babyId' })],
     types: ['growth'],

@@ -1,20 +1,13 @@
 import { GROWTH_MEASURES, type Baby, type GrowthMeasure } from '@moonwren/core';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActionButton,
-  EmptyView,
-  ListPanelItem,
-  LoadingView,
-  Screen,
-  SegmentedControl,
-} from '@components/ui';
+import { ActionButton, EmptyView, LoadingView, Screen, SegmentedControl } from '@components/ui';
 import { useDatabaseStatus } from '@hooks/useRecords';
 import { RequireBaby } from '@screens/babies/RequireBaby';
 import { BabySwitcherButton } from '@screens/timeline/components/BabySwitcherButton';
+import { VirtualListPanel } from '@screens/timeline/components/VirtualListPanel';
 import { GrowthOverview } from './components/GrowthOverview';
 import { GrowthRow } from './components/GrowthRow';
 import { useGrowthPoints } from './hooks/useGrowthPoints';
@@ -38,16 +31,11 @@ function GrowthHistory({ baby, measure }: { baby: Baby; measure: GrowthMeasure }
     );
   }
   return (
-    <FlashList
+    <VirtualListPanel
       data={points}
       keyExtractor={({ event }) => event.id}
-      renderItem={({ item, index }) => (
-        <ListPanelItem index={index} count={points.length}>
-          <GrowthRow measure={measure} point={item} />
-        </ListPanelItem>
-      )}
+      renderRow={(point) => <GrowthRow measure={measure} point={point} />}
       ListHeaderComponent={<GrowthOverview baby={baby} measure={measure} points={points} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
     />
   );

@@ -73,16 +73,18 @@ function convertGain(measure: GrowthMeasure, amount: number, units: UnitSystem) 
       };
 }
 
-/** "+193 g a week" or "−6.3 oz in 3 days". */
+/** "+193 g a week" or, if there is no weekly amount or it rounds to 0, "−6.3 oz in 3 days". */
 export function formatGain(measure: GrowthMeasure, gain: GrowthGain, units: UnitSystem): string {
-  const quantity = convertGain(measure, Math.abs(gain.weeklyAmount ?? gain.amount), units);
+  const weeklyQuantity = convertGain(measure, Math.abs(gain.weeklyAmount ?? 0), units);
+  const isWeekly = weeklyQuantity.value > 0;
+  const quantity = isWeekly ? weeklyQuantity : convertGain(measure, Math.abs(gain.amount), units);
   if (quantity.value === 0) {
     return t('gain.none');
   }
   const amount = (gain.amount < 0 ? '−' : '+') + i18n.t('format:quantity', quantity);
-  return gain.weeklyAmount === undefined
-    ? t('gain.inDays', { amount, count: gain.dayCount })
-    : t('gain.weekly', { amount });
+  return isWeekly
+    ? t('gain.weekly', { amount })
+    : t('gain.inDays', { amount, count: gain.dayCount });
 }
 
 /** The age at which `point` is plotted: "12 weeks, 6 days" or "Corrected age 5 weeks". */

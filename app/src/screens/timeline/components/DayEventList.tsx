@@ -1,10 +1,10 @@
 import { selectDayEvents, toLocalDate, type BabyEvent, type CalendarDate } from '@moonwren/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, EmptyView, ListPanelItem, Panel } from '@components/ui';
+import { Column, EmptyView, Panel } from '@components/ui';
 import { formatClockTime, formatRelativeDay } from '@i18n/formatTime';
 import { getEventPresentation } from '@screens/entries/presentations';
 import type { EventCategory } from '@screens/entries/types';
@@ -14,6 +14,7 @@ import { CategoryFilter } from './CategoryFilter';
 import { DaySummary } from './DaySummary';
 import { EventRow } from './EventRow';
 import { ReviewPrompt } from './ReviewPrompt';
+import { VirtualListPanel } from './VirtualListPanel';
 
 export function DayEventList({ babyId, date }: { babyId: string; date: CalendarDate }) {
   const { t } = useTranslation(['timeline', 'entries']);
@@ -63,18 +64,13 @@ export function DayEventList({ babyId, date }: { babyId: string; date: CalendarD
 
   return (
     <Column fill style={styles.container}>
-      <FlashList
+      <VirtualListPanel
         ref={listRef}
         data={events}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <ListPanelItem index={index} count={events.length}>
-            <EventRow event={item} timeLabel={getTimeLabel(item)} />
-          </ListPanelItem>
-        )}
+        renderRow={(event) => <EventRow event={event} timeLabel={getTimeLabel(event)} />}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyView}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
     </Column>

@@ -88,8 +88,8 @@ export function ReviewPrompt({ day: { events, dayEnd } }: { day: DayQuery }) {
   return (
     stoppedTimer && (
       <Notice
-        title={t('review.stoppedTitle')}
-        message={t('review.stopped', { times: formatTimes(stoppedTimer) })}
+        title={t('review.stoppedTitle', { times: formatTimes(stoppedTimer) })}
+        message={t('review.stopped')}
         action={{
           label: t('review.keep'),
           onPress: () => saveChanges(toChanges([clearReviewFlag(stoppedTimer)])),
