@@ -1,5 +1,6 @@
 import { toClockTime, type Baby, type DraftChange } from '@moonwren/core';
 import type { Page } from '@playwright/test';
+import { noop } from 'es-toolkit';
 import {
   buildBaby,
   buildBottle,
@@ -298,4 +299,26 @@ test('a dose edited to another medicine is recounted on every device, and saves 
   await getButton(page, /^Ibuprofen · 2.5 ml/).click();
   await getButton(page, 'Delete').click();
   await expect(getText(otherPage, 'Next not before')).toBeHidden();
+});
+
+test('Mark given, in another mode, asks first when the sync at launch does not answer', async ({
+  createAccount,
+  openDevice,
+}) => {
+  const baby = buildBaby();
+  const changes = [buildVitaminSchedule(baby, getMinutesAgo(5))];
+  const owner = await createAccount({
+    user: { mode: 'pregnant' },
+    premium: true,
+    babies: [baby],
+    changes,
+  });
+  await createAccount({ caregiverOf: baby });
+  const { page } = await openDevice(owner);
+  await page.route('**/sync/**', noop);
+  await page.reload();
+  await getButton(page, 'Mark given: Ada · Vitamin D').click();
+  await expect(page.getByRole('dialog')).toContainText(STALE_NOTICE);
+  await getButton(page, 'It was given, log it').click();
+  await expect(getText(page, 'Vitamin D saved')).toBeVisible();
 });
