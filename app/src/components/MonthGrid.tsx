@@ -76,7 +76,11 @@ function DayCell({
       </View>
       {bar && <View style={[styles.bar, { backgroundColor: palette.accents[bar].color }]} />}
       {caption ? (
-        <Typography variant="small" tone="textMuted" maxFontSizeMultiplier={1}>
+        <Typography
+          variant="small"
+          tone="textMuted"
+          maxFontSizeMultiplier={1}
+          style={!marker && styles.closeCaption}>
           {caption}
         </Typography>
       ) : null}
@@ -154,6 +158,7 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.control,
     borderWidth: SIZE.outline,
   },
+  closeCaption: { marginTop: -SPACE.small, marginBottom: SPACE.tiny },
   outlined: { borderStyle: 'dashed' },
   today: { textDecorationLine: 'underline' },
   dot: {

@@ -1,4 +1,4 @@
-import type { DraftChange } from '@moonwren/core';
+import { applyEditedFields, type DraftChange } from '@moonwren/core';
 import { useCallback } from 'react';
 import { i18n } from '@i18n/i18n';
 import { displayToast, type ToastAction } from '@store/toastStore';
@@ -12,16 +12,28 @@ export interface SaveToast {
   actions?: readonly ToastAction[];
   /** What Undo saves. Default: each record's previous version, or its deletion if it was new. */
   undoChanges?: readonly DraftChange[];
+  /** Adjusts those changes when Undo is pressed, for a record that merges more finely than by field. */
+  rebaseUndoChanges?(changes: readonly DraftChange[]): readonly DraftChange[];
 }
 
-function getInverseChanges(database: LocalDatabase, drafts: readonly DraftChange[]): DraftChange[] {
-  return drafts.map(({ collection, record }) => {
-    const previousRecord = database.getRecord(collection, record.id) ?? {
-      ...record,
-      deleted: true,
-    };
-    return { collection, record: previousRecord } as DraftChange;
-  });
+/** Returns a function that reverts only the fields that `drafts` change, keeping what syncs meanwhile. */
+function prepareUndo(database: LocalDatabase, drafts: readonly DraftChange[]): () => DraftChange[] {
+  const previousRecords = drafts.map(({ collection, record }) =>
+    database.getRecord(collection, record.id),
+  );
+  return () =>
+    drafts.map(({ collection, record }, index) => {
+      const savedRecord = { deleted: false, ...record };
+      const previousRecord = previousRecords[index] ?? { ...record, deleted: true };
+      const currentRecord = database.getRecord(collection, record.id) ?? {
+        ...record,
+        deleted: true,
+      };
+      return {
+        collection,
+        record: applyEditedFields<object>(savedRecord, previousRecord, currentRecord),
+      } as DraftChange;
+    });
 }
 
 async function saveWithToast(
@@ -29,7 +41,7 @@ async function saveWithToast(
   drafts: readonly DraftChange[],
   toast?: SaveToast,
 ): Promise<boolean> {
-  const undoChanges = toast?.undoChanges ?? getInverseChanges(database, drafts);
+  const getInverseChanges = prepareUndo(database, drafts);
   try {
     await database.saveChanges(drafts);
   } catch (error) {
@@ -39,7 +51,8 @@ async function saveWithToast(
   }
   if (toast !== undefined) {
     const undoSave = async () => {
-      if (await saveWithToast(database, undoChanges)) {
+      const undoChanges = toast.undoChanges ?? getInverseChanges();
+      if (await saveWithToast(database, toast.rebaseUndoChanges?.(undoChanges) ?? undoChanges)) {
         displayToast({ message: i18n.t('undone') });
       }
     };
