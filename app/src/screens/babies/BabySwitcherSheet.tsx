@@ -8,12 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, GlyphButton, ListPanel, ListRow, Sheet } from '@components/ui';
 import { useBabies, useSelectedBaby } from '@hooks/useBabies';
 import { useCurrentDate } from '@hooks/useNow';
-import { useRecords } from '@hooks/useRecords';
 import { useUpdateUser, useUser } from '@hooks/useUser';
 import { formatAge } from '@i18n/formatDuration';
 import { formatCalendarDate } from '@i18n/formatTime';
 import { joinDetails } from '@i18n/joinDetails';
 import { MODE_OPTIONS } from '@screens/onboarding/modeOptions';
+import { useActivePregnancy } from '@screens/pregnancy/hooks/useActivePregnancy';
 
 /** Chooses between the user's babies and an active pregnancy, switching the mode to match. */
 export function BabySwitcherSheet({ onClose }: { onClose(): void }) {
@@ -24,7 +24,7 @@ export function BabySwitcherSheet({ onClose }: { onClose(): void }) {
   const updateUser = useUpdateUser();
   const babies = useBabies();
   const { baby: selectedBaby, selectBaby } = useSelectedBaby();
-  const pregnancy = useRecords('pregnancies').find(({ status }) => status === 'active');
+  const pregnancy = useActivePregnancy();
 
   const closeBefore = (action: () => unknown) => () => {
     onClose();

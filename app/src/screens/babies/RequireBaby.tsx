@@ -25,7 +25,7 @@ interface RequireBabyProps extends FallbackProps {
   children(baby: Baby): ReactNode;
 }
 
-function DownloadStatus() {
+export function DownloadStatus() {
   const { t } = useTranslation('babies', { keyPrefix: 'download' });
   const { syncEngine } = useSession();
   const connection = useSyncStatus((status) => status.connection);

@@ -6,7 +6,7 @@ import Droplets from 'lucide-react-native/icons/droplets';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Milk from 'lucide-react-native/icons/milk';
 import Moon from 'lucide-react-native/icons/moon';
-import Ruler from 'lucide-react-native/icons/ruler';
+import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Glyph, Row, Sheet, Touchable, Typography } from '@components/ui';
@@ -33,7 +33,7 @@ function CategoryGrid({ baby: { id: babyId }, onClose }: { baby: Baby; onClose()
     feed: { icon: Milk, openScreen: () => navigate('Feed', { babyId, method }) },
     sleep: { icon: Moon, openScreen: () => navigate('Sleep', { babyId }) },
     diaper: { icon: Droplets, openScreen: () => navigate('Entry', { babyId, type: 'diaper' }) },
-    growth: { icon: Ruler, openScreen: () => navigate('Entry', { babyId, type: 'growth' }) },
+    growth: { icon: Scale, openScreen: () => navigate('Entry', { babyId, type: 'growth' }) },
     pump: { icon: Beaker, openScreen: () => navigate('Pumping') },
     health: { icon: HeartPulse, openScreen: () => navigate('Health') },
   };

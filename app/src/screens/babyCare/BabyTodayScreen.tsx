@@ -1,7 +1,7 @@
 import { isNewborn, toLocalInstant, type Baby } from '@moonwren/core';
 import { useNavigation } from '@react-navigation/native';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Ruler from 'lucide-react-native/icons/ruler';
+import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Panel, Row, Screen } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
@@ -24,10 +24,11 @@ function BabyToday({ baby }: { baby: Baby }) {
   return (
     <Screen kind="tab" header={<TodayHeader baby={baby} />}>
       <SharingNotices />
-      <FeedCard baby={baby} />
-      <SleepCard baby={baby} />
-      <DiaperCard baby={baby} />
-      <DueMedicines />
+      <DueMedicines>
+        <FeedCard baby={baby} />
+        <SleepCard baby={baby} />
+        <DiaperCard baby={baby} />
+      </DueMedicines>
       {isNewborn(baby, toLocalInstant(today)) && <NewbornCard baby={baby} />}
       <Panel title={t('today.title')}>
         <DaySummary babyId={baby.id} date={today} />
@@ -38,7 +39,7 @@ function BabyToday({ baby }: { baby: Baby }) {
         <ActionButton
           fill
           emphasis="neutral"
-          icon={Ruler}
+          icon={Scale}
           label={t('entries:category.growth')}
           onPress={() => navigate('Growth')}
         />

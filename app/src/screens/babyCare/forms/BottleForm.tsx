@@ -84,7 +84,7 @@ function RecentAmounts({ form }: Pick<BottleFormScreenProps, 'form'>) {
 export function BottleFormScreen({ form, event, header }: BottleFormScreenProps) {
   const { t } = useTranslation('babyCare');
   const { getWakeActions } = useStopTimer();
-  const { picker, getRelatedChanges } = useBottleDraws(form, event);
+  const { picker, ...drawProps } = useBottleDraws(form, event);
   return (
     <EventFormScreen
       title={t('feed.bottle')}
@@ -92,7 +92,7 @@ export function BottleFormScreen({ form, event, header }: BottleFormScreenProps)
       accent="feed"
       form={form}
       event={event}
-      getRelatedChanges={getRelatedChanges}
+      {...drawProps}
       getToastActions={getWakeActions}>
       <Column gap="tiny">
         <QuantityField
