@@ -1,5 +1,6 @@
 export default {
   title: 'Caregivers',
+  empty: 'No caregivers yet',
   ownerIntro: 'Caregivers see and log {{name}}’s care. They never see your cycle or pregnancy.',
   caregiverIntro: 'Everyone here sees {{name}}’s care. Only the owner can invite or remove people.',
   offline: 'Needs connection. Go online to change who has access.',
@@ -62,7 +63,7 @@ export default {
   },
   paused: {
     title: 'Sharing is paused.',
-    owner: 'Premium has ended. Everyone can keep logging, and it all syncs when you renew.',
+    owner: 'Keep logging. It all syncs when you renew Premium.',
     caregiver: 'Keep logging for {{names}}. It all syncs when the owner renews Premium.',
     notDownloaded: 'The baby you joined appears here when the owner renews Premium.',
     nameSeparator: ' and ',
@@ -70,8 +71,7 @@ export default {
   },
   removed: {
     title: '{{name}} is no longer shared with you.',
-    message:
-      'You were removed as a caregiver or the profile was deleted, so the logs were cleared from this phone.',
+    message: 'You were removed as a caregiver, or the profile was deleted.',
     dismiss: 'Got it',
   },
 };

@@ -20,9 +20,11 @@ function describeTerms({ period, price, trialDays }: BillingPlan): string {
   });
 }
 
-function describePlansFailure(error: unknown): string {
-  const isUnavailable = error instanceof BillingError && error.code === 'unavailable';
-  return i18n.t(isUnavailable ? 'premium:failure.unavailable' : 'premium:plansFailed');
+function describePlansFailure(error: unknown, isOffline: boolean): string {
+  if (error instanceof BillingError && error.code === 'unavailable') {
+    return i18n.t('premium:failure.unavailable');
+  }
+  return i18n.t(isOffline ? 'premium:offline' : 'premium:plansFailed');
 }
 
 export function PaywallScreen() {
@@ -77,7 +79,7 @@ export function PaywallScreen() {
     !plansQuery.isPending && (
       <Notice
         accent="warning"
-        message={isOffline ? t('offline') : describePlansFailure(plansQuery.error)}
+        message={describePlansFailure(plansQuery.error, isOffline)}
         action={{ label: t('common:retry'), onPress: plansQuery.refetch }}
       />
     )

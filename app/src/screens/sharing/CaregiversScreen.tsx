@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Notice } from '@components/ui';
 import { useIsOffline } from '@hooks/useIsOffline';
 import { useRunWithPremium } from '@hooks/usePremium';
+import { useRecords } from '@hooks/useRecords';
 import { useSession } from '@hooks/useServices';
 import { useUser } from '@hooks/useUser';
 import type { RouteProps } from '@navigation/types';
@@ -22,6 +23,7 @@ function OwnerView({ baby }: { baby: Baby }) {
   const [isNameSheetOpen, setIsNameSheetOpen] = useState(false);
   const { query, creation, confirmRevocation } = useInvites(baby.id);
   const invites = query.data ?? [];
+  const hasCaregiver = useRecords('memberships', { babyIds: [baby.id] }).length > 1;
 
   const footer = (
     <ActionButton
@@ -41,6 +43,7 @@ function OwnerView({ baby }: { baby: Baby }) {
       <CaregiversFrame
         baby={baby}
         description={t('ownerIntro', { name: baby.name })}
+        isEmpty={!hasCaregiver && invites.length === 0}
         footer={footer}>
         {query.isError && !isOffline && (
           <Notice

@@ -3,7 +3,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { GlyphBadge, Panel, Row, Typography } from '@components/ui';
+import { useWindowDimensions } from 'react-native';
+import { BrandMark } from '@components/BrandMark';
+import { Column, GlyphBadge, Panel, Row, Typography } from '@components/ui';
 import { SIZE } from '@theme/metrics';
 
 const BENEFITS = [
@@ -13,19 +15,34 @@ const BENEFITS = [
   { key: 'export', icon: Share, accent: 'health' },
 ] as const;
 
+const MARK_SIZE = 88;
+/** In a shorter window the mark would push the plans out of view. */
+const MARK_MIN_WINDOW_HEIGHT = 800;
+
 export function PremiumBenefits() {
   const { t } = useTranslation('premium');
+  const { height } = useWindowDimensions();
   return (
-    <Panel>
-      {BENEFITS.map(({ key, icon, accent }) => (
-        <Row key={key} gap="medium">
-          <GlyphBadge icon={icon} accent={accent} size={SIZE.chip} />
-          <Typography variant="detail">{t(`benefits.${key}`)}</Typography>
-        </Row>
-      ))}
-      <Typography variant="small" tone="textMuted">
-        {t('freeTier')}
-      </Typography>
-    </Panel>
+    <>
+      {height >= MARK_MIN_WINDOW_HEIGHT && (
+        <Column align="center" gap="small">
+          <BrandMark size={MARK_SIZE} />
+          <Typography variant="heading" align="center">
+            {t('tagline')}
+          </Typography>
+        </Column>
+      )}
+      <Panel>
+        {BENEFITS.map(({ key, icon, accent }) => (
+          <Row key={key} gap="medium">
+            <GlyphBadge icon={icon} accent={accent} size={SIZE.chip} />
+            <Typography variant="detail">{t(`benefits.${key}`)}</Typography>
+          </Row>
+        ))}
+        <Typography variant="small" tone="textMuted">
+          {t('freeTier')}
+        </Typography>
+      </Panel>
+    </>
   );
 }

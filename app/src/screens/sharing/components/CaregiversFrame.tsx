@@ -1,7 +1,8 @@
 import type { Baby } from '@moonwren/core';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { Notice, Screen, Typography, type ScreenProps } from '@components/ui';
+import { EmptyView, Notice, Screen, Typography, type ScreenProps } from '@components/ui';
 import { useIsOffline } from '@hooks/useIsOffline';
 import { usePausedBabyIds } from '../hooks/usePausedBabyIds';
 import { MemberList } from './MemberList';
@@ -10,10 +11,18 @@ import { PausedNotices } from './PausedNotices';
 interface CaregiversFrameProps extends Pick<ScreenProps, 'footer' | 'children'> {
   baby: Baby;
   description: string;
+  /** True if there is neither a caregiver nor an open invite. */
+  isEmpty?: boolean;
 }
 
 /** The parts of the Caregivers screen that every member sees. `children` precede the members. */
-export function CaregiversFrame({ baby, description, footer, children }: CaregiversFrameProps) {
+export function CaregiversFrame({
+  baby,
+  description,
+  isEmpty,
+  footer,
+  children,
+}: CaregiversFrameProps) {
   const { t } = useTranslation('sharing');
   const isOffline = useIsOffline();
   const isPaused = usePausedBabyIds().includes(baby.id);
@@ -23,9 +32,13 @@ export function CaregiversFrame({ baby, description, footer, children }: Caregiv
       {isPaused && <PausedNotices babyIds={[baby.id]} />}
       {children}
       <MemberList baby={baby} isPaused={isPaused} />
-      <Typography variant="detail" tone="textSoft">
-        {description}
-      </Typography>
+      {isEmpty ? (
+        <EmptyView icon={Users} accent="diaper" title={t('empty')} message={description} />
+      ) : (
+        <Typography variant="detail" tone="textSoft">
+          {description}
+        </Typography>
+      )}
     </Screen>
   );
 }
