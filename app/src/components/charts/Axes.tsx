@@ -4,9 +4,6 @@ import { SPACE } from '@theme/metrics';
 import { usePalette } from '@theme/PaletteContext';
 import { AxisLabel, estimateLabelWidth, LABEL_BASELINE_OFFSET } from './ChartCanvas';
 
-/** With more ticks than this, the visible labels keep a gap between them. */
-const MAX_DENSE_TICK_COUNT = 8;
-
 export interface PositionedLabel {
   /** The pixel coordinate along the axis. */
   position: number;
@@ -38,7 +35,27 @@ export function ValueAxis({
   );
 }
 
-/** Labels along the bottom, in ascending position. Working from the last, it skips any that would overlap. */
+/** Returns every nth tick, counting from the last, for the smallest n whose labels do not touch. */
+function selectVisibleTicks(ticks: readonly PositionedLabel[], width: number): PositionedLabel[] {
+  const labels = ticks.map(({ position, label }) => {
+    const halfWidth = estimateLabelWidth([label]) / 2;
+    return { label, halfWidth, position: clamp(position, halfWidth, width - halfWidth) };
+  });
+  for (let stride = 1; stride < labels.length; stride += 1) {
+    const selected = labels.filter((_, index) => (labels.length - 1 - index) % stride === 0);
+    const minGap = stride === 1 ? 1 : SPACE.gutter;
+    const hasCollision = selected.some((label, index) => {
+      const next = selected[index + 1];
+      return next && next.position - label.position < label.halfWidth + next.halfWidth + minGap;
+    });
+    if (!hasCollision) {
+      return selected;
+    }
+  }
+  return labels.slice(-1);
+}
+
+/** Labels along the bottom, given in ascending position. */
 export function BottomAxis({
   ticks,
   width,
@@ -48,17 +65,7 @@ export function BottomAxis({
   width: number;
   height: number;
 }) {
-  const visibleTicks: PositionedLabel[] = [];
-  let rightLimit = width;
-  for (const { position, label } of [...ticks].reverse()) {
-    const halfWidth = estimateLabelWidth([label]) / 2;
-    const center = clamp(position, halfWidth, width - halfWidth);
-    if (center <= rightLimit - halfWidth) {
-      visibleTicks.push({ position: center, label });
-      rightLimit = center - halfWidth - (ticks.length > MAX_DENSE_TICK_COUNT ? SPACE.gutter : 0);
-    }
-  }
-  return visibleTicks.map(({ position, label }) => (
+  return selectVisibleTicks(ticks, width).map(({ position, label }) => (
     <AxisLabel key={position} x={position} y={height - LABEL_BASELINE_OFFSET} textAnchor="middle">
       {label}
     </AxisLabel>

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Text, type TextProps } from 'react-native-svg';
@@ -14,14 +15,21 @@ interface ChartCanvasProps {
 
 /** The screen's gutter plus a card's padding and outline, on both sides. */
 const CARD_CONTENT_INSET = 2 * (2 * SPACE.gutter + SIZE.outline);
-const AVERAGE_CHARACTER_WIDTH = 7.2;
+const CHARACTER_WIDTH = { narrow: 4.5, regular: 7.8, wide: 11.5 };
 
 export const AXIS_LABEL_HEIGHT = 22;
 /** Added to a y coordinate, it centers a label on that coordinate. */
 export const LABEL_BASELINE_OFFSET = 4;
 
+function estimateCharacterWidth(character: string): number {
+  if ('mwMW%'.includes(character)) {
+    return CHARACTER_WIDTH.wide;
+  }
+  return 'filrt .:'.includes(character) ? CHARACTER_WIDTH.narrow : CHARACTER_WIDTH.regular;
+}
+
 export function estimateLabelWidth(labels: readonly string[]): number {
-  return Math.max(0, ...labels.map((label) => label.length * AVERAGE_CHARACTER_WIDTH));
+  return Math.max(0, ...labels.map((label) => sumBy([...label], estimateCharacterWidth)));
 }
 
 /** An SVG as wide as its parent. Until it is measured it assumes a card, so it draws in the first frame. */

@@ -25,7 +25,8 @@ const DATA_STROKE = { strokeWidth: 2.5 };
 const REFERENCE_STROKE = { strokeWidth: 1, strokeOpacity: 0.45 };
 const DOT_RADIUS = 5;
 const DENSE_DOT_RADIUS = 2.5;
-const DENSE_POINT_COUNT = 30;
+/** Up to this many points always get full-size dots. */
+const SPARSE_POINT_COUNT = 5;
 const BAND_OPACITY = 0.1;
 
 /** Measurements joined by a line or, with `isReference`, a thin curve without dots. */
@@ -38,7 +39,8 @@ export function PlotLine({
   const palette = usePalette();
   const { color } = palette.accents[accent];
   const pixels = points.map(({ x, y }): [number, number] => [area.scaleX(x), area.scaleY(y)]);
-  const isDense = points.length > DENSE_POINT_COUNT;
+  const pixelSpan = Math.abs((pixels.at(-1)?.[0] ?? 0) - (pixels[0]?.[0] ?? 0));
+  const isDense = points.length > SPARSE_POINT_COUNT && pixelSpan / points.length < 2 * DOT_RADIUS;
   return (
     <>
       <Path

@@ -30,10 +30,10 @@ function BabyToday({ baby }: { baby: Baby }) {
         <DiaperCard baby={baby} />
       </DueMedicines>
       {isNewborn(baby, toLocalInstant(today)) && <NewbornCard baby={baby} />}
+      <PumpingTodayCard />
       <Panel title={t('today.title')}>
         <DaySummary babyId={baby.id} date={today} />
       </Panel>
-      <PumpingTodayCard />
       <PostpartumCard />
       <Row gap="medium" align="stretch">
         <ActionButton

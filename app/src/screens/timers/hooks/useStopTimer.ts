@@ -19,6 +19,7 @@ import { requestConfirmation } from '@store/confirmationStore';
 import type { ToastAction } from '@store/toastStore';
 import { findRunningTimer, getRunningVersion } from '../runningTimers';
 import { openRouteAfterStop } from '../timerNavigation';
+import { getTimerPresentation } from '../timerPresentations';
 
 interface StopOptions {
   /** Default: now. */
@@ -50,11 +51,12 @@ export function useStopTimer() {
   /** Stops `timer` without asking. A stopped timer never runs again, so Undo makes a new record. */
   function saveStop(timer: TimerEvent, end: Instant): Promise<boolean> {
     const event = stopTimer(timer, end);
+    const opensForm = getTimerPresentation(event.type).getRouteAfterStop !== undefined;
     return saveChanges([{ collection: 'babyEvents', record: event }], {
       message: getMessage('saved', t(`${event.type}.entry`), event.babyId),
       actions: [
         ...(event.type === 'feed_breast' ? getWakeActions(event) : []),
-        { label: t('common:edit'), onPress: () => openEntry(event.id) },
+        ...(opensForm ? [] : [{ label: t('common:edit'), onPress: () => openEntry(event.id) }]),
       ],
       undoChanges: [
         { collection: 'babyEvents', record: { ...event, deleted: true } },
