@@ -6,7 +6,11 @@ import type { DraftChange } from '../records/collections';
 import { deriveRecordId } from '../records/ids';
 import { validateWithSchema, type ValidationResult } from '../records/validation';
 import type { CalendarDate, Instant } from '../time';
-import { archiveActivePregnancies, createPregnancyEndSchema, toPregnancyChanges } from './ending';
+import {
+  createPregnancyArchiveChanges,
+  createPregnancyEndSchema,
+  type PregnancyRecords,
+} from './ending';
 import { getGestation } from './gestation';
 import { FETUS_COUNT_RANGE, type Pregnancy } from './schemas';
 
@@ -78,17 +82,17 @@ function createNewbornChanges(details: BabyDetails, now: Instant): DraftChange[]
   );
 }
 
-/** Returns the changes that create the babies of `pregnancy` and archive it among `pregnancies`. */
+/** Returns the changes that create the babies of `pregnancy` and archive it. */
 export function createBirthChanges(
   pregnancy: Pregnancy,
   birth: Birth,
-  pregnancies: readonly Pregnancy[],
+  records: Omit<PregnancyRecords, 'dayLogs'>,
   now: Instant,
 ): DraftChange[] {
   return [
     ...buildNewbornDetails(pregnancy, birth).flatMap((details) =>
       createNewbornChanges(details, now),
     ),
-    ...toPregnancyChanges(archiveActivePregnancies(pregnancies, 'born', birth.birthDate)),
+    ...createPregnancyArchiveChanges('born', birth.birthDate, records, now),
   ];
 }

@@ -2,7 +2,12 @@ import { z } from 'zod';
 import type { DraftChange, RecordOf } from '../records/collections';
 import { dateSchema } from '../records/fields';
 import { validateWithSchema, type ValidationResult } from '../records/validation';
-import type { CalendarDate } from '../time';
+import type { CalendarDate, Instant } from '../time';
+import {
+  interruptWellnessTimer,
+  isRunningWellnessTimer,
+  isWellnessTimer,
+} from '../wellness/timers';
 import { findPregnancyOnDate, getPregnancyStart, listActivePregnancies } from './gestation';
 import type { Pregnancy } from './schemas';
 
@@ -43,7 +48,7 @@ export function validatePregnancyEnding(
 }
 
 /** Returns every active pregnancy as archived, since one left active would become the displayed one. */
-export function archiveActivePregnancies(
+function archiveActivePregnancies(
   pregnancies: readonly Pregnancy[],
   status: 'born' | 'ended',
   endedAt: CalendarDate,
@@ -51,8 +56,27 @@ export function archiveActivePregnancies(
   return listActivePregnancies(pregnancies).map((pregnancy) => ({ ...pregnancy, status, endedAt }));
 }
 
-export function toPregnancyChanges(pregnancies: readonly Pregnancy[]): DraftChange[] {
+function toPregnancyChanges(pregnancies: readonly Pregnancy[]): DraftChange[] {
   return pregnancies.map((record) => ({ collection: 'pregnancies', record }));
+}
+
+/** Returns the changes that archive the active pregnancies and stop their running timers. */
+export function createPregnancyArchiveChanges(
+  status: 'born' | 'ended',
+  endedAt: CalendarDate,
+  { pregnancies, pregnancyEvents }: Omit<PregnancyRecords, 'dayLogs'>,
+  now: Instant,
+): DraftChange[] {
+  return [
+    ...toPregnancyChanges(archiveActivePregnancies(pregnancies, status, endedAt)),
+    ...pregnancyEvents
+      .filter(isWellnessTimer)
+      .filter(isRunningWellnessTimer)
+      .map((timer): DraftChange => ({
+        collection: 'pregnancyEvents',
+        record: interruptWellnessTimer(timer, now),
+      })),
+  ];
 }
 
 /**
@@ -85,9 +109,11 @@ export function createPregnancyDeletionChanges(
 export function createPregnancyEndingChanges(
   { endedAt, logRetention }: PregnancyEnding,
   records: PregnancyRecords,
+  now: Instant,
 ): DraftChange[] {
+  if (logRetention === 'keep') {
+    return createPregnancyArchiveChanges('ended', endedAt, records, now);
+  }
   const ended = archiveActivePregnancies(records.pregnancies, 'ended', endedAt);
-  return logRetention === 'delete'
-    ? createPregnancyDeletionChanges(ended, records)
-    : toPregnancyChanges(ended);
+  return createPregnancyDeletionChanges(ended, records);
 }

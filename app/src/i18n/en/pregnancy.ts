@@ -24,7 +24,6 @@ export default {
     warningSigns: 'When to call your midwife or doctor',
     appointment: 'Appointment summary',
     appointmentSummary: 'Symptoms, readings and questions',
-    bloodPressure: 'Blood pressure',
     detailsSummary: 'Due {{date}} · Edit or stop tracking',
   },
   inactive: {
@@ -115,6 +114,7 @@ export default {
   postpartum: {
     title: 'Your own health',
     warningSigns: 'When to call',
+    bloodPressure: 'Blood pressure',
   },
   ending: {
     link: 'My pregnancy has ended',
@@ -150,6 +150,7 @@ export default {
   past: {
     title: 'Past pregnancies',
     delete: 'Delete these logs',
+    wellness: 'Wellness and readings',
     logs: 'Symptoms and day logs',
     empty: {
       title: 'Nothing here',

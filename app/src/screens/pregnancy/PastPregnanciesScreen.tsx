@@ -33,8 +33,8 @@ function PastPregnancy({ pregnancy }: { pregnancy: Pregnancy }) {
         />
         <ListRow
           icon={HeartPulse}
-          title={t('links.bloodPressure')}
-          onPress={() => navigate('BloodPressure', { pregnancyId })}
+          title={t('past.wellness')}
+          onPress={() => navigate('Wellness', { pregnancyId })}
         />
         <ListRow
           icon={ClipboardList}

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { ActionButton, Panel, Row } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
 import { useRecords } from '@hooks/useRecords';
+import { BloodPressureWarning } from '@screens/wellness/components/WellnessWarnings';
 
 /** The user's warning signs and blood pressure log, for a year after she gave birth. */
 export function PostpartumCard() {
@@ -23,6 +24,7 @@ export function PostpartumCard() {
   const pregnancyId = (activePregnancy ?? bornPregnancy).id;
   return (
     <Panel title={t('postpartum.title')}>
+      <BloodPressureWarning pregnancyId={pregnancyId} />
       <Row wrap>
         <ActionButton
           emphasis="neutral"
@@ -34,7 +36,7 @@ export function PostpartumCard() {
         <ActionButton
           emphasis="neutral"
           icon={HeartPulse}
-          label={t('links.bloodPressure')}
+          label={t('postpartum.bloodPressure')}
           onPress={() => navigate('BloodPressure', { pregnancyId })}
           style={styles.button}
         />

@@ -5,6 +5,7 @@ import { useCurrentDate } from '@hooks/useNow';
 import { DueMedicines } from '@screens/medications/DueMedicines';
 import { SharingNotices } from '@screens/sharing/SharingNotices';
 import { SymptomCheckInCard } from '@screens/symptoms/SymptomCheckInCard';
+import { WellnessWarnings } from '@screens/wellness/components/WellnessWarnings';
 import { WellnessTiles } from '@screens/wellness/WellnessTiles';
 import { BirthPrompt } from './components/BirthPrompt';
 import { NoPregnancyView } from './components/NoPregnancyView';
@@ -36,6 +37,7 @@ export function PregnancyTodayScreen() {
     <Screen
       kind="tab"
       header={<PregnancyTodayHeader title={t(pregnancy ? 'title' : 'common:tabs.Today')} />}>
+      {pregnancy && <WellnessWarnings pregnancy={pregnancy} />}
       <SharingNotices />
       <DueMedicines />
       {pregnancy ? (

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { ActionButton, Row } from '@components/ui';
 import { SIZE, SPACE } from '@theme/metrics';
 import { TrackerTile } from './components/TrackerTile';
-import { WellnessWarnings } from './components/WellnessWarnings';
 import { useWellnessPreferences } from './hooks/useWellnessPreferences';
 import { TIMER_ROUTES, WELLNESS_STYLES } from './presentations';
 
@@ -17,7 +16,6 @@ export function WellnessTiles({ pregnancy }: { pregnancy: Pregnancy }) {
   const params = { pregnancyId: pregnancy.id };
   return (
     <>
-      <WellnessWarnings pregnancy={pregnancy} />
       <Row gap="medium" align="stretch" wrap>
         {visibleTrackers.map((type) => (
           <TrackerTile key={type} pregnancy={pregnancy} type={type} />

@@ -31,7 +31,8 @@ function getDateAt(gestationDays) {
 
 describe('createBirthChanges', () => {
   const pregnancy = buildPregnancy({ fetusCount: 2 });
-  const changes = createBirthChanges(pregnancy, TWINS, [pregnancy], NOW);
+  const records = { pregnancies: [pregnancy], pregnancyEvents: [] };
+  const changes = createBirthChanges(pregnancy, TWINS, records, NOW);
 
   test('creates valid babies with their gestation and measurements, and archives the pregnancy', () => {
     const babies = listRecords(changes, 'babies');
@@ -62,7 +63,7 @@ describe('createBirthChanges', () => {
   test('a second device writes the same records, in whichever order the twins were entered', () => {
     const reversed = { ...TWINS, newborns: [...TWINS.newborns].reverse() };
 
-    expect(createBirthChanges(pregnancy, reversed, [pregnancy], NOW)).toEqual(changes);
+    expect(createBirthChanges(pregnancy, reversed, records, NOW)).toEqual(changes);
   });
 
   test('ids differ between babies of one name, between pregnancies and after a resumption', () => {
@@ -71,10 +72,25 @@ describe('createBirthChanges', () => {
       newborns: TWINS.newborns.map((newborn) => ({ ...newborn, name: 'Baby' })),
     };
     const ids = [pregnancy, buildPregnancy(), { ...pregnancy, statusRevision: 2 }]
-      .flatMap((source) => createBirthChanges(source, unnamed, [], NOW))
+      .flatMap((source) =>
+        createBirthChanges(source, unnamed, { ...records, pregnancies: [] }, NOW),
+      )
       .map(({ record }) => record.id);
 
     expect(new Set(ids).size).toBe(12);
+  });
+
+  test('stops a running contraction and leaves a stopped one unchanged', () => {
+    const start = '2026-07-05T03:00:00.000Z';
+    const running = buildRecord({ type: 'contraction', pregnancyId: pregnancy.id, start });
+    const pregnancyEvents = [running, { ...running, id: 'stopped', end: start }];
+
+    expect(
+      listRecords(
+        createBirthChanges(pregnancy, TWINS, { ...records, pregnancyEvents }, NOW),
+        'pregnancyEvents',
+      ),
+    ).toEqual([{ ...running, end: NOW, needsReview: true }]);
   });
 
   test('archives every active pregnancy and no other', () => {
@@ -82,7 +98,10 @@ describe('createBirthChanges', () => {
     const pregnancies = [pregnancy, duplicate, buildPregnancy({ status: 'ended' })];
 
     expect(
-      listRecords(createBirthChanges(pregnancy, TWINS, pregnancies, NOW), 'pregnancies'),
+      listRecords(
+        createBirthChanges(pregnancy, TWINS, { ...records, pregnancies }, NOW),
+        'pregnancies',
+      ),
     ).toMatchObject([
       { id: pregnancy.id, status: 'born' },
       { id: duplicate.id, status: 'born' },

@@ -32,7 +32,7 @@ const ended = { ...pregnancy, status: 'ended', endedAt: '2026-07-01' };
 
 test('keeping the logs changes only the pregnancy', () => {
   expect(
-    createPregnancyEndingChanges({ endedAt: '2026-07-01', logRetention: 'keep' }, records),
+    createPregnancyEndingChanges({ endedAt: '2026-07-01', logRetention: 'keep' }, records, NOW),
   ).toEqual([{ collection: 'pregnancies', record: ended }]);
 });
 
@@ -40,6 +40,7 @@ test('deleting the logs deletes the pregnancy, its events and the day logs of it
   const changes = createPregnancyEndingChanges(
     { endedAt: '2026-07-01', logRetention: 'delete' },
     records,
+    NOW,
   );
 
   expect(listRecords(changes, 'pregnancies')).toEqual([{ ...ended, deleted: true }]);

@@ -1,8 +1,9 @@
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
-import { EmptyView, LoadingView } from '@components/ui';
+import { EmptyView } from '@components/ui';
 import { useDatabaseStatus } from '@hooks/useRecords';
 import { returnToTab } from '@navigation/rootNavigation';
+import { DownloadStatus } from '@screens/babies/RequireBaby';
 
 /** This view follows a pregnancy loss, so it mentions neither a pregnancy nor a baby. */
 export function NoPregnancyView() {
@@ -16,6 +17,6 @@ export function NoPregnancyView() {
       action={{ label: t('action'), onPress: () => returnToTab('More') }}
     />
   ) : (
-    <LoadingView />
+    <DownloadStatus />
   );
 }

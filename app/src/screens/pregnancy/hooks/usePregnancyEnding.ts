@@ -9,6 +9,7 @@ import { useSaveChanges } from '@hooks/useSaveChanges';
 import { useSession } from '@hooks/useServices';
 import { i18n } from '@i18n/i18n';
 import { createUserChange } from '@services/currentUser';
+import { getCurrentInstant } from '@store/clock';
 import { requestConfirmation } from '@store/confirmationStore';
 import { displayToast } from '@store/toastStore';
 import type { LocalDatabase } from '@sync/types';
@@ -60,7 +61,7 @@ export function useEndPregnancy(pregnancy: Pregnancy) {
     }
     const hasBabies = database.queryRecords('babies').length > 0;
     const changes = [
-      ...createPregnancyEndingChanges(ending, readPregnancyRecords(database)),
+      ...createPregnancyEndingChanges(ending, readPregnancyRecords(database), getCurrentInstant()),
       ...(hasBabies ? [createUserChange(session, { mode: 'baby' })] : []),
     ];
     return deletesLogs

@@ -20,10 +20,13 @@ export function useSaveBirth(pregnancy: Pregnancy) {
   const { selectBaby } = useSelectedBaby();
 
   return async function saveBirth(birth: Birth): Promise<boolean> {
-    const pregnancies = session.database.queryRecords('pregnancies');
+    const records = {
+      pregnancies: session.database.queryRecords('pregnancies'),
+      pregnancyEvents: session.database.queryRecords('pregnancyEvents', { running: true }),
+    };
     const isSaved = await saveChanges(
       [
-        ...createBirthChanges(pregnancy, birth, pregnancies, getCurrentInstant()),
+        ...createBirthChanges(pregnancy, birth, records, getCurrentInstant()),
         createUserChange(session, { mode: 'baby' }),
       ],
       { message: t('birth.saved', { names: formatBabyNames(birth.newborns) }) },
