@@ -63,6 +63,20 @@ export function applyDayLogEdits(
   return writeFieldValues(current, values);
 }
 
+/** Reverts in `current` the save that turned `previous` into `saved`, and keeps any other edit. */
+export function revertDayLogEdits(
+  previous: DayLogDraft | undefined,
+  saved: DayLogDraft,
+  current: DayLogDraft | undefined,
+): DayLogDraft {
+  const deletedLog = { ...saved, deleted: true };
+  const reverted = {
+    ...applyDayLogEdits(saved, previous ?? deletedLog, current ?? deletedLog),
+    deleted: false,
+  };
+  return { ...reverted, deleted: previous === undefined && isDayLogEmpty(reverted) };
+}
+
 /**
  * Returns one log per date, oldest first. An API client can store several under ids of its own;
  * their contents are combined under the id of the last updated one, whose values win.

@@ -4,6 +4,7 @@ import {
   createEmptyDayLog,
   getSeverity,
   isDayLogEmpty,
+  revertDayLogEdits,
   setSymptom,
   toggleSymptom,
 } from '../editing';
@@ -41,6 +42,26 @@ test('only the edited fields and symptoms overwrite a version that synced meanwh
     severities: [{ symptom: 'heartburn', severity: 'strong' }],
     energy: 5,
     note: 'Synced',
+  });
+});
+
+describe('Undo', () => {
+  const saved = setSymptom(EMPTY_LOG, 'nausea');
+
+  test('of the first save deletes the log, unless another device has added to it', () => {
+    expect(revertDayLogEdits(undefined, saved, saved).deleted).toBe(true);
+    expect(revertDayLogEdits(undefined, saved, { ...saved, note: 'Synced' })).toEqual({
+      ...EMPTY_LOG,
+      note: 'Synced',
+      deleted: false,
+    });
+  });
+
+  test('of a deletion restores the content', () => {
+    expect(revertDayLogEdits(saved, { ...saved, deleted: true }, undefined)).toEqual({
+      ...saved,
+      deleted: false,
+    });
   });
 });
 

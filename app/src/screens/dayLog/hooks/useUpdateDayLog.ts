@@ -2,6 +2,7 @@ import {
   addDays,
   combineDayLogsByDate,
   createEmptyDayLog,
+  revertDayLogEdits,
   type CalendarDate,
   type DayLogDraft,
   type DraftChange,
@@ -11,6 +12,10 @@ import { useSaveChanges } from '@hooks/useSaveChanges';
 import { useSession } from '@hooks/useServices';
 import { useFlowPeriodChanges } from '@screens/cycle/useFlowPeriodChanges';
 import { createSerialQueue } from '@sync/concurrency';
+
+function toDayLogChange(record: DayLogDraft): DraftChange {
+  return { collection: 'dayLogs', record };
+}
 
 /**
  * Returns the function that saves `applyEdit` of the latest log of `date`, with a toast and Undo.
@@ -25,16 +30,20 @@ export function useUpdateDayLog(date: CalendarDate) {
   return (applyEdit: (current: DayLogDraft) => DayLogDraft, message: string) =>
     enqueueTask(() => {
       const storedLogs = database.queryRecords('dayLogs', { from: date, to: addDays(date, 1) });
-      const dayLog = applyEdit(
-        combineDayLogsByDate(storedLogs)[0] ?? createEmptyDayLog(userId, date),
-      );
+      const [previous] = combineDayLogsByDate(storedLogs);
+      const dayLog = applyEdit(previous ?? createEmptyDayLog(userId, date));
       const deletedDuplicates = storedLogs
         .filter(({ id }) => id !== dayLog.id)
         .map((duplicate) => ({ ...duplicate, deleted: true }));
-      const changes = [...deletedDuplicates, dayLog].map((record): DraftChange => ({
-        collection: 'dayLogs',
-        record,
-      }));
-      return saveChanges([...changes, ...getPeriodChanges(dayLog)], { message });
+      const changes = [...deletedDuplicates, dayLog].map(toDayLogChange);
+      const getUndoChange = () =>
+        toDayLogChange(
+          revertDayLogEdits(previous, dayLog, database.getRecord('dayLogs', dayLog.id)),
+        );
+      return saveChanges([...changes, ...getPeriodChanges(dayLog)], {
+        message,
+        rebaseUndoChanges: (undoChanges) =>
+          undoChanges.map((change) => (change.record.id === dayLog.id ? getUndoChange() : change)),
+      });
     });
 }
