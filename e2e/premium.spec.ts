@@ -1,4 +1,4 @@
-import { buildBaby, expect, expectAccessible, test } from './support';
+import { buildBaby, expect, expectAccessible, getMinutesAgo, test } from './support';
 import { clickDialogButton, openFromMore } from './support/sharing';
 
 test('the Paywall handles cancel, failure, offline and a receipt that cannot be sent yet', async ({
@@ -69,4 +69,27 @@ test('Restore grants a purchase to one account only', async ({
   await buyer.client.request('DELETE', '/account');
   await page.getByRole('button', { name: 'Restore purchases' }).click();
   await expect(page.getByText('Free trial until')).toBeVisible();
+});
+
+test('an expiry that only the server knows opens the Paywall, and a purchase continues', async ({
+  createAccount,
+  openDevice,
+  server,
+}) => {
+  const account = await createAccount({
+    babies: [buildBaby()],
+    user: { displayName: 'Mom' },
+    premium: true,
+  });
+  const device = await openDevice(account);
+  await server.database.query(`update entitlements set expires_at = $1 where user_id = $2`, [
+    getMinutesAgo(1),
+    account.userId,
+  ]);
+
+  await openFromMore(device, 'Caregivers');
+  await device.page.getByRole('button', { name: 'Create invite' }).click();
+  await device.page.getByRole('button', { name: 'Start 7-day free trial' }).click();
+
+  await expect(device.page.getByRole('group', { name: 'Invite code' })).toBeVisible();
 });
