@@ -14,6 +14,7 @@ const MAX_TYPICAL_PERIOD_DAYS = 7;
 
 /** `min` and `max` are the lengths of the shortest and the longest recent cycle. */
 export interface CycleRegularity extends ValueRange {
+  cycleCount: number;
   variationDays: number;
   isRegular: boolean;
 }
@@ -33,7 +34,9 @@ export function getCycleRegularity(cycles: readonly Cycle[]): CycleRegularity | 
     return undefined;
   }
   const [min, max] = [Math.min(...lengths), Math.max(...lengths)];
-  return { min, max, variationDays: max - min, isRegular: max - min <= MAX_TYPICAL_VARIATION_DAYS };
+  const variationDays = max - min;
+  const isRegular = variationDays <= MAX_TYPICAL_VARIATION_DAYS;
+  return { min, max, cycleCount: lengths.length, variationDays, isRegular };
 }
 
 function flagMaximum(kind: CycleFlag['kind'], dayCounts: number[], limit: number): CycleFlag[] {

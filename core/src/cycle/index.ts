@@ -5,8 +5,10 @@ export * from './history';
 export {
   createPeriodChanges,
   findPeriodByRecordId,
+  getLoggedDates,
   getPeriodAction,
   validatePeriodDates,
+  type PeriodAction,
   type PeriodDates,
   type PeriodEdit,
 } from './periodEditing';
@@ -18,5 +20,7 @@ export {
   type PeriodSpan,
 } from './periodSpans';
 export * from './prediction';
+export { isRecoveryDate } from './pregnancyOverlap';
 export * from './schemas';
 export * from './settings';
+export * from './setup';

@@ -31,6 +31,17 @@ export interface PeriodEdit {
   next?: PeriodDates;
 }
 
+export interface PeriodAction {
+  type: 'start' | 'end' | 'edit';
+  /** The period to end or edit. */
+  period?: PeriodSpan;
+}
+
+/** Omits the estimated end of an open period. */
+export function getLoggedDates({ start, end, isOpen }: PeriodSpan): PeriodDates {
+  return isOpen ? { start } : { start, end };
+}
+
 export function isPeriodFlow(flow: Flow): boolean {
   return flow !== 'none' && flow !== 'spotting';
 }
@@ -43,9 +54,7 @@ export function findPeriodByRecordId(
 }
 
 /** Returns the action that applies today, or `undefined` during and just after a pregnancy. */
-export function getPeriodAction(
-  history: CycleHistory,
-): { type: 'start' } | { type: 'end' | 'edit'; period: PeriodSpan } | undefined {
+export function getPeriodAction(history: CycleHistory): PeriodAction | undefined {
   const { cycles, pregnancies, today } = history;
   const cycle = cycles.at(-1);
   if (cycle?.status === 'current' && continuesPeriod(cycle.period, today)) {

@@ -14,6 +14,8 @@ export interface DateInterval {
 
 /** One period, merged from every record that describes it. */
 export interface PeriodSpan extends DateInterval {
+  /** The id of the first record. */
+  id: string;
   /** No end was logged, so `end` is estimated from the typical period length. */
   isOpen: boolean;
   /** Ordered by `start`, then by `id`. */
@@ -57,18 +59,18 @@ function appendRecord(
   record: Draft<Period>,
   periodLength: number,
 ): PeriodSpan {
-  const start = span?.start ?? record.start;
+  const { id, start } = span ?? record;
   const records = [...(span?.records ?? []), record];
   const loggedEnd = records
     .flatMap(({ end }) => end ?? [])
     .sort()
     .at(-1);
   if (loggedEnd !== undefined && loggedEnd >= record.start) {
-    return { start, end: loggedEnd, isOpen: false, records };
+    return { id, start, end: loggedEnd, isOpen: false, records };
   }
   const estimatedEnd = estimatePeriodEnd(start, periodLength);
   const end = estimatedEnd > record.start ? estimatedEnd : record.start;
-  return { start, end, isOpen: true, records };
+  return { id, start, end, isOpen: true, records };
 }
 
 /** Returns the distinct periods, oldest first. `periodLength` is the length of an open period. */

@@ -1,6 +1,6 @@
 import { addDays, countDaysBetween, type CalendarDate } from '../time';
 import { buildCycleHistory, type Cycle, type CycleHistory, type CycleInput } from './history';
-import { countIntervalDays } from './periodSpans';
+import { countIntervalDays, type DateInterval } from './periodSpans';
 
 export const CYCLE_PHASES = ['menstrual', 'follicular', 'ovulatory', 'luteal'] as const;
 export type CyclePhase = (typeof CYCLE_PHASES)[number];
@@ -134,4 +134,14 @@ export function getCyclePrediction(history: CycleHistory): CyclePrediction | und
 
 export function predictCycle(input: CycleInput): CyclePrediction | undefined {
   return getCyclePrediction(buildCycleHistory(input));
+}
+
+/** Returns the current cycle's fertile window or, once it is over and unless late, the next cycle's. */
+export function getUpcomingFertileWindow(
+  prediction: CyclePrediction,
+  today: CalendarDate,
+): DateInterval {
+  const { fertileStart, fertileEnd, daysUntilPeriod, cycleLength } = prediction;
+  const offsetDays = fertileEnd < today && daysUntilPeriod >= 0 ? cycleLength : 0;
+  return { start: addDays(fertileStart, offsetDays), end: addDays(fertileEnd, offsetDays) };
 }

@@ -6,7 +6,7 @@ import { END_NOT_BEFORE_START } from '../records/intervals';
 export const CYCLE_LENGTH_RANGE = { min: 21, max: 45 };
 export const PERIOD_LENGTH_RANGE = { min: 2, max: 10 };
 
-const cycleSettingsSchema = z.object({
+export const cycleSettingsSchema = z.object({
   ...userRecordFields,
   avgCycleLen: createRangeSchema(CYCLE_LENGTH_RANGE).int(),
   avgPeriodLen: createRangeSchema(PERIOD_LENGTH_RANGE).int(),

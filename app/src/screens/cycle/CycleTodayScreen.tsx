@@ -1,3 +1,40 @@
+import { getCyclePrediction, getPeriodAction } from '@moonwren/core';
+import { useTranslation } from 'react-i18next';
+import { Notice, Screen } from '@components/ui';
+import { DueMedicines } from '@screens/medications/DueMedicines';
+import { PregnancyTodayHeader } from '@screens/pregnancy/components/PregnancyTodayHeader';
+import { PostpartumCard } from '@screens/pregnancy/PostpartumCard';
+import { SharingNotices } from '@screens/sharing/SharingNotices';
+import { CycleCard } from './components/CycleCard';
+import { ForecastCard } from './components/ForecastCard';
+import { NoPredictionCard } from './components/NoPredictionCard';
+import { PeriodActions } from './components/PeriodActions';
+import { TodayLinks } from './components/TodayLinks';
+import { useCycleHistory } from './hooks/useCycleHistory';
+
 export function CycleTodayScreen() {
-  return null;
+  const { t } = useTranslation('cycle');
+  const history = useCycleHistory();
+  const prediction = getCyclePrediction(history);
+  const action = getPeriodAction(history);
+  return (
+    <Screen
+      kind="tab"
+      header={<PregnancyTodayHeader title={t('title')} />}
+      footer={action && <PeriodActions history={history} action={action} />}>
+      <SharingNotices />
+      <DueMedicines />
+      {prediction ? (
+        <>
+          <CycleCard prediction={prediction} today={history.today} />
+          {prediction.daysUntilPeriod < 0 && <Notice message={t('nextPeriod.lateAdvice')} />}
+          <ForecastCard history={history} />
+        </>
+      ) : (
+        <NoPredictionCard history={history} />
+      )}
+      <TodayLinks today={history.today} />
+      <PostpartumCard />
+    </Screen>
+  );
 }
