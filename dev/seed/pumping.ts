@@ -72,10 +72,7 @@ export function generateSessions(
 }
 
 /** Refrigerates each session, draws each bottle as the app would, and freezes what is left over. */
-export function generateStash(
-  context: BabySeedContext,
-  sessions: readonly PumpSession[],
-): DraftChange[] {
+function generateStash(context: BabySeedContext, sessions: readonly PumpSession[]): DraftChange[] {
   const index = new StashIndex();
   const containers: MilkContainer[] = [];
   const events: MilkEvent[] = [];

@@ -1,4 +1,4 @@
-import { sortBy, sumBy } from 'es-toolkit';
+import { range, sortBy, sumBy, uniqBy } from 'es-toolkit';
 import type { BabyEventOf } from '../babies/events';
 import { deriveRecordId } from '../records/ids';
 import type { Instant } from '../time';
@@ -13,6 +13,11 @@ type Bottle = Pick<
   BabyEventOf<'feed_bottle'>,
   'id' | 'start' | 'amountMl' | 'milkType' | 'deleted'
 >;
+
+type Draw = MilkEventOf<'draw'>;
+
+/** An edit replaces up to this many draws of a concurrent edit of the same bottle. */
+const CONCURRENT_DRAW_COUNT = 6;
 
 export interface DrawAllocation {
   state: ContainerState;
@@ -91,6 +96,35 @@ export function allocateDraws(query: DrawQuery): DrawAllocation[] {
     : allocateInOrder(query, storedStates);
 }
 
+function getDrawId(feedId: string, babyId: string, drawIndex: number): string {
+  return deriveRecordId('draw', feedId, babyId, String(drawIndex));
+}
+
+/** Deletes the stored bottle's draws, and those that a concurrent edit may have added to it. */
+function createDrawDeletions({ index, candidates, bottle, storedBottle, now }: DrawQuery): Draw[] {
+  if (storedBottle?.id !== bottle.id) {
+    return [];
+  }
+  const storedDraws = index.listFeedDraws(bottle.id);
+  const templates = candidates.map(({ container }) => ({
+    babyId: container.babyId,
+    containerId: container.id,
+  }));
+  const unknownDraws = uniqBy([...storedDraws, ...templates], ({ babyId }) => babyId).flatMap(
+    ({ babyId, containerId }) =>
+      range(CONCURRENT_DRAW_COUNT).map((drawIndex) => ({
+        id: getDrawId(bottle.id, babyId, drawIndex),
+        type: 'draw' as const,
+        babyId,
+        containerId,
+        amountMl: storedBottle.amountMl,
+        start: storedBottle.start,
+        updatedAt: now,
+      })),
+  );
+  return [...storedDraws, ...unknownDraws].map((draw) => ({ ...draw, deleted: true }));
+}
+
 /**
  * Returns the events to save with `query.bottle`: its draws, deletions of its former ones, and a
  * thaw of each frozen container. Draw ids are derived from the bottle's id and every draw is
@@ -102,12 +136,12 @@ export function createBottleEvents(query: DrawQuery): MilkEvent[] {
   const storedDraws = index.listFeedDraws(storedBottle?.id ?? '');
   const findStoredDraw = ({ container }: ContainerState) =>
     storedDraws.find(({ containerId }) => containerId === container.id);
-  const draws = allocations.map(({ state, amountMl }, drawIndex): MilkEventOf<'draw'> => {
+  const draws = allocations.map(({ state, amountMl }, drawIndex): Draw => {
     const { id: containerId, babyId } = state.container;
     // A later `start` could place the draw after a discard of the rest, as a false overdraw.
     const storedStart = findStoredDraw(state)?.start;
     return {
-      id: deriveRecordId('draw', bottle.id, babyId, String(drawIndex)),
+      id: getDrawId(bottle.id, babyId, drawIndex),
       type: 'draw',
       babyId,
       containerId,
@@ -118,12 +152,8 @@ export function createBottleEvents(query: DrawQuery): MilkEvent[] {
       deleted: false,
     };
   });
-  const deletions = index
-    .listFeedDraws(bottle.id)
-    .filter(({ id }) => !draws.some((draw) => draw.id === id))
-    .map((draw) => ({ ...draw, deleted: true }));
   const thaws = allocations
     .filter(({ state }) => isFrozen(state) && findStoredDraw(state) === undefined)
     .map(({ state }) => createMilkEvent(state, { type: 'thaw', location: 'fridge' }, bottle.start));
-  return [...thaws, ...draws, ...deletions];
+  return uniqBy([...thaws, ...draws, ...createDrawDeletions(query)], ({ id }) => id);
 }

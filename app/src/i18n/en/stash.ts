@@ -45,9 +45,9 @@ export default {
     acknowledge: 'It’s fine',
     feed: 'Use for a bottle',
     move: {
-      fridge: 'Move to fridge',
+      fridge: 'To fridge',
       freezer: 'Freeze',
-      cooler: 'Move to cooler',
+      cooler: 'To cooler',
       room: 'Leave out',
     },
     thaw: { fridge: 'Thaw in fridge', room: 'Thaw for now' },
@@ -108,6 +108,7 @@ export default {
   },
   picker: {
     label: 'From the stash',
+    all: 'All {{amount}}',
     partOf: '{{amount}} of {{available}}',
     uncovered: '{{amount}} is not from the stash.',
     showMore: 'Show more milk',

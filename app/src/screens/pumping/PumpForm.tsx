@@ -6,6 +6,7 @@ import {
   type PumpSession,
 } from '@moonwren/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/ui';
@@ -21,6 +22,7 @@ import { SessionContainers } from './components/SessionContainers';
 import { StorageFields } from './components/StorageFields';
 import { VolumeFields } from './components/VolumeFields';
 import { getKeptSegments, usePumpForm } from './hooks/usePumpForm';
+import { usePumpTimer } from './hooks/usePumpTimer';
 
 function FinishedPumpForm(props: EventFormProps<'pump'>) {
   const { t } = useTranslation(['pumping', 'timers', 'babyCare']);
@@ -31,6 +33,15 @@ function FinishedPumpForm(props: EventFormProps<'pump'>) {
   const activeMs = getActiveMs({ start, end, segments: getKeptSegments(event, { start, end }) });
   const storedStates = useStashSnapshot().index.listSessionStates(event?.id ?? '');
   const isMeasured = event !== undefined && getPumpedMl(event) !== undefined;
+
+  // Undoing the stop replaces the session with a running timer that has the same start.
+  const { timer } = usePumpTimer(props.baby.id);
+  const isResumed = event !== undefined && timer?.start === event.start;
+  useEffect(() => {
+    if (isResumed) {
+      navigation.dispatch(StackActions.replace('PumpTimer', { babyId: props.baby.id }));
+    }
+  }, [isResumed, navigation, props.baby.id]);
 
   function getRelatedChanges(session: PumpSession) {
     const { destination, splitMl } = form.getValues();

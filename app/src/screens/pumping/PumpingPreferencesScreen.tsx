@@ -19,7 +19,7 @@ import {
   useValidatedForm,
 } from '@components/form';
 import { NotificationPermissionNotice } from '@components/NotificationPermissionNotice';
-import { Column, Panel, Row, ToggleRow } from '@components/ui';
+import { Column, Row, Separator, ToggleRow } from '@components/ui';
 import { usePlatform } from '@hooks/useServices';
 import { useUpdateUser, useUser } from '@hooks/useUser';
 import { requestPermissionOnce } from '@store/permissionStore';
@@ -78,69 +78,66 @@ export function PumpingPreferencesScreen() {
       accent="pump"
       form={form}
       onSubmit={(preferences) => updateUser({ pumping: preferences })}>
-      <Panel>
-        <ToggleRow
-          {...getToggleProps('reminderMinutes')}
-          label={t('preferences.reminder')}
-          summary={t('preferences.reminderSummary')}
-        />
-        {isEnabled.reminderMinutes && (
-          <>
-            <NotificationPermissionNotice />
-            <NumberField
-              control={control}
-              name="reminderMinutes"
-              label={t('preferences.interval')}
-              suffix={t('preferences.hours')}
-              range={mapValues(PUMP_REMINDER_MINUTES_RANGE, HOURS_CONVERSION.toDisplay)}
-              step={HOURS_STEP}
-              conversion={HOURS_CONVERSION}
-              accent="pump"
-            />
-            <ToggleRow
-              {...getToggleProps('quietHours')}
-              label={t('preferences.quietHours')}
-              summary={t('preferences.quietSummary')}
-            />
-            {isEnabled.quietHours && (
-              <Row align="flex-start">
-                <Column fill>
-                  <ClockTimeField
-                    control={control}
-                    name="quietHours.start"
-                    label={t('preferences.quietStart')}
-                  />
-                </Column>
-                <Column fill>
-                  <ClockTimeField
-                    control={control}
-                    name="quietHours.end"
-                    label={t('preferences.quietEnd')}
-                  />
-                </Column>
-              </Row>
-            )}
-          </>
-        )}
-      </Panel>
-      <Panel>
-        <ToggleRow
-          {...getToggleProps('dailyGoalMl')}
-          label={t('goal.label')}
-          summary={t('preferences.goalSummary')}
-        />
-        {isEnabled.dailyGoalMl && (
-          <QuantityField
+      <ToggleRow
+        {...getToggleProps('reminderMinutes')}
+        label={t('preferences.reminder')}
+        summary={t('preferences.reminderSummary')}
+      />
+      {isEnabled.reminderMinutes && (
+        <>
+          <NotificationPermissionNotice />
+          <NumberField
             control={control}
-            name="dailyGoalMl"
-            label={t('preferences.goalAmount')}
-            quantity="volume"
-            range={PUMP_GOAL_ML_RANGE}
+            name="reminderMinutes"
+            label={t('preferences.interval')}
+            suffix={t('preferences.hours')}
+            range={mapValues(PUMP_REMINDER_MINUTES_RANGE, HOURS_CONVERSION.toDisplay)}
+            step={HOURS_STEP}
+            conversion={HOURS_CONVERSION}
             accent="pump"
-            hasStepper
           />
-        )}
-      </Panel>
+          <ToggleRow
+            {...getToggleProps('quietHours')}
+            label={t('preferences.quietHours')}
+            summary={t('preferences.quietSummary')}
+          />
+          {isEnabled.quietHours && (
+            <Row align="flex-start">
+              <Column fill>
+                <ClockTimeField
+                  control={control}
+                  name="quietHours.start"
+                  label={t('preferences.quietStart')}
+                />
+              </Column>
+              <Column fill>
+                <ClockTimeField
+                  control={control}
+                  name="quietHours.end"
+                  label={t('preferences.quietEnd')}
+                />
+              </Column>
+            </Row>
+          )}
+        </>
+      )}
+      <Separator />
+      <ToggleRow
+        {...getToggleProps('dailyGoalMl')}
+        label={t('goal.label')}
+        summary={t('preferences.goalSummary')}
+      />
+      {isEnabled.dailyGoalMl && (
+        <QuantityField
+          control={control}
+          name="dailyGoalMl"
+          label={t('preferences.goalAmount')}
+          quantity="volume"
+          range={PUMP_GOAL_ML_RANGE}
+          accent="pump"
+          hasStepper
+        />
+      )}
     </FormScreen>
   );
 }

@@ -6,6 +6,7 @@ import {
   calculateSidePercentages,
   calculateWeeklyAverage,
   calculateYieldByTimeOfDay,
+  compareWithIntake,
   createTimer,
   getPhaseRemainingMs,
   getPowerPumpPhase,
@@ -95,7 +96,7 @@ describe('reminders', () => {
 });
 
 describe('trends', () => {
-  const groupSessions = (events) =>
+  const groupEvents = (events) =>
     groupEventsByDay({ events, dayCount: WEEKLY_AVERAGE_DAY_COUNT, now: parseLocalTime('12:00') });
   const buildPastSession = (daysAgo, fields) =>
     buildSession(`${addDays(DATE, -daysAgo)} 09:00`, fields);
@@ -107,7 +108,7 @@ describe('trends', () => {
       buildPastSession(1),
     ];
     expect(calculateSessionAverageMl(sessions)).toBe(60);
-    expect(calculateDailyPumpedMl(groupSessions(sessions))).toBe(60);
+    expect(calculateDailyPumpedMl(groupEvents(sessions))).toBe(60);
   });
 
   test('one total counts toward neither side', () => {
@@ -130,11 +131,26 @@ describe('trends', () => {
       buildPastSession(daysAgo, { amountMl: daysAgo > 7 ? 500 : 560 }),
     );
     sessions[0].amountMl = 10;
-    expect(calculateWeeklyAverage(groupSessions(sessions))).toEqual({
+    expect(calculateWeeklyAverage(groupEvents(sessions))).toEqual({
       averageMl: 560,
       changeMl: 60,
     });
-    expect(calculateWeeklyAverage(groupSessions(sessions.slice(0, 4)))).toEqual({ averageMl: 560 });
+    expect(calculateWeeklyAverage(groupEvents(sessions.slice(0, 4)))).toEqual({ averageMl: 560 });
+  });
+
+  test('pumped and fed volumes are averaged over the same days', () => {
+    const bottles = [9, 2, 0].map((daysAgo) =>
+      buildEvent('feed_bottle', `${addDays(DATE, -daysAgo)} 10:00`, {
+        amountMl: 100,
+        milkType: 'breast_milk',
+      }),
+    );
+    const sessions = [2, 1].map((daysAgo) => buildPastSession(daysAgo, { amountMl: 120 }));
+    expect(compareWithIntake(groupEvents(sessions), groupEvents(bottles))).toEqual({
+      pumpedMl: 120,
+      fedMl: 50,
+      dayCount: 2,
+    });
   });
 
   test('yield is the mean per session in each part of the local day', () => {
@@ -146,8 +162,8 @@ describe('trends', () => {
       buildSession('21:00', { amountMl: 80 }),
     ];
     expect(calculateYieldByTimeOfDay(sessions).filter(({ averageMl }) => averageMl)).toEqual([
-      { startHour: 4, averageMl: 150 },
-      { startHour: 20, averageMl: 80 },
+      { startHour: 4, endHour: 8, averageMl: 150 },
+      { startHour: 20, endHour: 24, averageMl: 80 },
     ]);
   });
 

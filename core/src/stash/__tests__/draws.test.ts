@@ -135,17 +135,26 @@ describe('an edited bottle', () => {
   });
 });
 
-test('the later of two concurrent edits replaces the draws of the other', () => {
-  const smallBottle = { ...bottle, amountMl: 60 };
-  const draws = saveBottle(createStore(first, second), smallBottle);
-  const editOffline = (fields, containerIds) =>
-    saveBottle(
-      createStore(first, second, ...draws),
-      { ...smallBottle, ...fields },
-      { storedBottle: smallBottle, containerIds },
+test.each([
+  [{}, [second.id], [90, 60]],
+  [{ note: 'Sleepy' }, undefined, [30, 120]],
+  [{ deleted: true }, undefined, [90, 120]],
+])(
+  'the later edit %j replaces the draws of a concurrent edit',
+  (fields, containerIds, expected) => {
+    const storedBottle = { ...bottle, amountMl: 60 };
+    const records = [first, second, ...saveBottle(createStore(first, second), storedBottle)];
+    const editOffline = (editedFields, options) =>
+      saveBottle(
+        createStore(...records),
+        { ...storedBottle, ...editedFields },
+        { storedBottle, ...options },
+      );
+    const store = createStore(
+      ...records,
+      ...editOffline({ amountMl: 150 }, { containerIds: [first.id, second.id] }),
+      ...editOffline(fields, { containerIds }),
     );
-  const edits = [...editOffline({ amountMl: 80 }), ...editOffline({}, [second.id])];
-  expect(createStore(first, second, ...draws, ...edits).listRemainingMl(first, second)).toEqual([
-    90, 60,
-  ]);
-});
+    expect(store.listRemainingMl(first, second)).toEqual(expected);
+  },
+);

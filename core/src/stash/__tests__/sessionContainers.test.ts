@@ -93,6 +93,6 @@ test('a split adds up to the total and cannot exceed it', () => {
   expect(partsMl.map((partMl) => toDisplayValue(partMl, 'flOz'))).toEqual([1.67, 1.67, 1.66]);
   expect(validateWithSchema(createStorageSchema(100), { splitMl: [60, 40] }).success).toBe(true);
   expect(validateWithSchema(createStorageSchema(100), { splitMl: [60, 50] }).issues).toMatchObject([
-    { path: '1', code: 'exceeds_total' },
+    { path: 'splitMl.1', code: 'exceeds_total' },
   ]);
 });

@@ -6,15 +6,17 @@ import {
   getElapsedMs,
   hasPumpedVolume,
   isDayVolumeKnown,
+  MINUTE_MS,
   sumPumpedVolumes,
 } from '@moonwren/core';
 import { useTranslation } from 'react-i18next';
 import { FigureRow, Notice, Panel, Typography } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { useUnits } from '@hooks/useUser';
-import { formatTimeSince } from '@i18n/formatDuration';
+import { formatDuration } from '@i18n/formatDuration';
 import { formatQuantity, formatRoundedQuantity } from '@i18n/formatQuantity';
 import { formatClockTime } from '@i18n/formatTime';
+import { i18n } from '@i18n/i18n';
 import { joinDetails } from '@i18n/joinDetails';
 import { openEntry } from '@navigation/rootNavigation';
 import { usePumpDays, usePumpSessions } from '../hooks/usePumpSessions';
@@ -22,6 +24,13 @@ import { GoalProgress } from './GoalProgress';
 import { VolumeChart } from './VolumeChart';
 
 const CHART_HEIGHT = 124;
+
+/** Rounds down, as Today's counters do. */
+function formatInterval(elapsedMs: number): string {
+  return elapsedMs < DAY_MS
+    ? formatDuration(elapsedMs - (elapsedMs % MINUTE_MS))
+    : i18n.t('format:days', { count: Math.floor(elapsedMs / DAY_MS) });
+}
 
 export function PumpingOverview({ babyId }: { babyId: string }) {
   const { t } = useTranslation('pumping');
@@ -60,7 +69,7 @@ export function PumpingOverview({ babyId }: { babyId: string }) {
       label: t('today'),
     },
     { value: String(todaySessions.length), label: t('sessions', { count: todaySessions.length }) },
-    { value: formatTimeSince(lastSession.start, now), label: t('sinceLast') },
+    { value: formatInterval(getElapsedMs(lastSession.start, now)), label: t('sinceLast') },
   ];
   return (
     <>

@@ -12,12 +12,13 @@ import { ContainerDetails } from './ContainerDetails';
 
 interface ContainerRowProps {
   state: ContainerState;
+  rowIndex: number;
   isFirstToUse: boolean;
   hasLocation: boolean;
 }
 
 /** A container with its likeliest next action. A tap on the rest opens it. */
-export function ContainerRow({ state, isFirstToUse, hasLocation }: ContainerRowProps) {
+export function ContainerRow({ state, rowIndex, isFirstToUse, hasLocation }: ContainerRowProps) {
   const { t } = useTranslation('stash');
   const { navigate } = useNavigation();
   const { applyAction, openBottle } = useStashActions();
@@ -39,8 +40,8 @@ export function ContainerRow({ state, isFirstToUse, hasLocation }: ContainerRowP
       onPress={() => navigate('MilkContainer', { containerId: state.container.id })}
       action={
         <ActionButton
-          // The next row moves under the finger when this one leaves the list.
-          key={state.container.id}
+          // Remounts locked when the row above is removed, so a double tap affects one container.
+          key={rowIndex}
           startsLocked
           accent={accent}
           label={t(actionName)}

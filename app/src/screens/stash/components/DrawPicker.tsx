@@ -59,9 +59,11 @@ export function DrawPicker({ query, onChange }: DrawPickerProps) {
   function getTitle(state: ContainerState): string {
     const available = formatVolume(getDrawableMl(query, state));
     const allocation = allocations.find((other) => other.state === state);
-    return allocation
-      ? t('partOf', { amount: formatVolume(allocation.amountMl), available })
-      : available;
+    if (allocation === undefined) {
+      return available;
+    }
+    const amount = formatVolume(allocation.amountMl);
+    return t(amount === available ? 'all' : 'partOf', { amount, available });
   }
 
   if (options.length === 0) {

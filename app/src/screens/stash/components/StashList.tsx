@@ -99,6 +99,7 @@ export function StashList({ babyId, header }: { babyId: string; header: ReactNod
         <ListPanelItem index={index} count={rows.length}>
           <ContainerRow
             state={item}
+            rowIndex={index}
             isFirstToUse={item === firstToUse}
             hasLocation={section === 'unfrozen' && !isAllInFridge}
           />
