@@ -50,7 +50,7 @@ export default {
       cooler: 'To cooler',
       room: 'Leave out',
     },
-    thaw: { fridge: 'Thaw in fridge', room: 'Thaw for now' },
+    thaw: { fridge: 'Thaw in fridge', room: 'Thaw to feed' },
     combine: 'Combine',
     takeOut: 'Take some out',
     addPastMove: 'It was moved earlier',

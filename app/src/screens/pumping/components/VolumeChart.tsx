@@ -10,11 +10,12 @@ export function VolumeChart({ days, height }: { days: readonly PumpDay[]; height
   const { t } = useTranslation(['pumping', 'timers']);
   const units = useUnits();
   const dayVolumes = days.map((day) => ({ day, ...sumPumpedVolumes(day.events) }));
+  const hasSides = dayVolumes.some(({ leftMl, rightMl }) => leftMl + rightMl > 0);
   const series = (
     [
       { field: 'leftMl', label: t('timers:side.left'), accent: 'pump' },
       { field: 'rightMl', label: t('timers:side.right'), accent: 'pump', isLight: true },
-      { field: 'unsplitMl', label: t('trends.unsplit'), accent: 'sleep' },
+      { field: 'unsplitMl', label: t('trends.unsplit'), accent: hasSides ? 'sleep' : 'pump' },
     ] as const
   ).filter(({ field }) => dayVolumes.some((volumes) => volumes[field] > 0));
   return (
