@@ -21,8 +21,8 @@ export default {
     weight: 'Add weight',
     blood_pressure: 'Add reading',
     glucose: 'Add reading',
-    kick_count: 'Add a past count',
-    contraction: 'Add a past contraction',
+    kick_count: 'Add past count',
+    contraction: 'Add past contraction',
     question: 'Add a question',
   },
   saved: '{{name}} saved',
@@ -122,9 +122,9 @@ export default {
     rangeNow: 'Range {{range}}',
     guideline: {
       single:
-        'The band leads to {{range}} by 40 weeks, the Institute of Medicine’s range for a starting BMI of {{bmi}}. Gain is rarely even, so ask at your next visit if you’re unsure.',
+        'The Institute of Medicine suggests {{range}} by 40 weeks for a starting BMI of {{bmi}}. Gain is rarely even.',
       twins:
-        'The band is {{range}} by full term, the Institute of Medicine’s provisional range for twins and a starting BMI of {{bmi}}. There is no week-by-week guideline for twins.',
+        'For twins and a starting BMI of {{bmi}}, the Institute of Medicine provisionally suggests {{range}} by term. It gives no week-by-week range.',
       missingBaseline:
         'Add your height and weight before pregnancy to see the range suggested for you.',
       noneForLowBmiTwins:
@@ -146,11 +146,9 @@ export default {
     value: '{{systolicMmHg}}/{{diastolicMmHg}}',
     level: { high: 'High', severe: 'Very high' },
     warning: {
-      high: '140/90 or higher (either number) needs checking. Call right away if you also have a headache, vision changes, belly pain or sudden swelling.',
-      severe: '160/110 or higher (either number) needs emergency care, even if you feel well.',
+      high: 'Your blood pressure is high. Call right away with a headache, vision changes, belly pain or sudden swelling.',
+      severe: 'Your blood pressure is very high. This can’t wait, even if you feel well.',
     },
-    systolic: 'Systolic',
-    diastolic: 'Diastolic',
     caption: 'Dashed lines: call the same day from 140/90. From 160/110 it’s an emergency.',
   },
   glucose: {
@@ -159,24 +157,27 @@ export default {
     level: { veryLow: 'Very low', low: 'Low', aboveTarget: 'Over target', veryHigh: 'Very high' },
     warning: {
       veryLow:
-        'That is very low. If you’re still low, have something sugary right away, and don’t stay alone.',
-      low: 'That is low. If you’re still low, have something sugary, then test again.',
-      veryHigh: 'That is well over target. Call right away if you feel unwell or are vomiting.',
+        'Your glucose was very low. If it still is, have something sugary right away, and don’t stay alone.',
+      low: 'Your glucose was low. If it still is, have something sugary, then test again.',
+      veryHigh:
+        'Your glucose was well over target. Call right away if you feel unwell or are vomiting.',
     },
     caption:
       'Usual targets: under {{fasting}} fasting, {{one_hour}} at 1 hour and {{two_hours}} at 2 hours. Follow your own if they differ.',
   },
   readings: {
-    warning: '{{value}} ({{time}}). {{advice}}',
+    warning: '{{advice}} ({{reading}})',
     rangeLabel: 'Chart range',
     days: '{{count}} days',
     all: 'All',
-    chartSummary_one: '{{name}}: {{count}} reading, on {{lastDate}}.',
-    chartSummary_other: '{{name}}: {{count}} readings from {{firstDate}} to {{lastDate}}.',
+    chartSummary_one: '{{label}}: {{count}} reading since {{firstDate}}, of {{min}}.',
+    chartSummary_other:
+      '{{label}}: {{count}} readings since {{firstDate}}, from {{min}} to {{max}}.',
   },
   timer: {
     title: { kick_count: 'Count kicks', contraction: 'Contractions' },
     historyTitle: { kick_count: 'Kick counts', contraction: 'Contractions' },
+    addPast: 'Add past',
     stop: 'Stop',
     stopLabel: { kick_count: 'Stop counting', contraction: 'Stop contraction' },
     discard: 'Discard',
@@ -256,7 +257,7 @@ export default {
     line: '{{label}}: {{value}}',
     peakSeverity: { mild: 'mild', moderate: 'up to moderate', strong: 'up to strong' },
     timedCount: '{{count}} timed',
-    lastDate: 'last {{date}}',
+    lastDate: 'last on {{date}}',
     bleeding: 'Bleeding',
     score: '{{score}} of {{max}} on average',
     change: '{{gain}} since {{date}}',

@@ -20,7 +20,6 @@ import {
   ListRow,
   LoadingView,
   Notice,
-  Panel,
   Row,
   Screen,
   SegmentedControl,
@@ -34,6 +33,7 @@ import { useDayLogs } from '@screens/dayLog/hooks/useDayLogs';
 import { displayToast } from '@store/toastStore';
 import { QuestionsPanel } from './components/QuestionsPanel';
 import { RequirePregnancy } from './components/RequirePregnancy';
+import { SummarySectionPanel } from './components/SummarySectionPanel';
 import { usePregnancyEvents } from './hooks/usePregnancyEvents';
 import { useWellnessPreferences } from './hooks/useWellnessPreferences';
 import { formatAppointmentSummary } from './summary/formatAppointmentSummary';
@@ -138,16 +138,8 @@ function AppointmentSummary({ pregnancy }: { pregnancy: Pregnancy }) {
         <>
           <QuestionsPanel pregnancyId={pregnancy.id} questions={questions} />
           {sections.length === 0 && <Notice message={t('summary.empty')} />}
-          {sections.map(({ heading, lines }) => (
-            <Panel key={heading} title={heading}>
-              <Column gap="tiny">
-                {lines.map((line, index) => (
-                  <Typography key={index} variant="detail" selectable>
-                    {line}
-                  </Typography>
-                ))}
-              </Column>
-            </Panel>
+          {sections.map((section) => (
+            <SummarySectionPanel key={section.heading} {...section} />
           ))}
         </>
       ) : (

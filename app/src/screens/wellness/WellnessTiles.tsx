@@ -9,18 +9,24 @@ import { TrackerTile } from './components/TrackerTile';
 import { useWellnessPreferences } from './hooks/useWellnessPreferences';
 import { TIMER_ROUTES, WELLNESS_STYLES } from './presentations';
 
+/** The tiles above the timers' buttons. */
+const LEADING_TILE_COUNT = 4;
+
 export function WellnessTiles({ pregnancy }: { pregnancy: Pregnancy }) {
   const { t } = useTranslation('wellness');
   const navigation = useNavigation();
   const { visibleTrackers } = useWellnessPreferences();
+  const renderTiles = (types: typeof visibleTrackers) => (
+    <Row gap="medium" align="stretch" wrap>
+      {types.map((type) => (
+        <TrackerTile key={type} pregnancy={pregnancy} type={type} />
+      ))}
+    </Row>
+  );
   const params = { pregnancyId: pregnancy.id };
   return (
     <>
-      <Row gap="medium" align="stretch" wrap>
-        {visibleTrackers.map((type) => (
-          <TrackerTile key={type} pregnancy={pregnancy} type={type} />
-        ))}
-      </Row>
+      {renderTiles(visibleTrackers.slice(0, LEADING_TILE_COUNT))}
       <Row gap="medium" align="stretch">
         {WELLNESS_TIMER_TYPES.map((type) => (
           <ActionButton
@@ -33,6 +39,7 @@ export function WellnessTiles({ pregnancy }: { pregnancy: Pregnancy }) {
           />
         ))}
       </Row>
+      {renderTiles(visibleTrackers.slice(LEADING_TILE_COUNT))}
       <ActionButton
         emphasis="neutral"
         icon={SlidersHorizontal}

@@ -12,11 +12,12 @@ import {
 } from '@moonwren/core';
 import { mapValues } from 'es-toolkit';
 import type { ComponentType } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipField, NumberField, QuantityField, TextField } from '@components/form';
 import { ToggleRow } from '@components/ui';
-import { MINUTES_PER_HOUR } from '../formatWellness';
+import { joinDetails } from '@i18n/joinDetails';
+import { formatHabitTotal, MINUTES_PER_HOUR } from '../formatWellness';
 import { TIMER_DURATION_INPUTS, type EntryControl } from '../hooks/useEntryForm';
 import { WELLNESS_STYLES } from '../presentations';
 import { BloodPressureFields, GlucoseFields, type EntryFieldsProps } from './ReadingFields';
@@ -76,12 +77,13 @@ function WaterFields({ control }: EntryFieldsProps) {
 function SleepFields({ control }: EntryFieldsProps) {
   const { t } = useTranslation('wellness');
   const conversion = createScaleConversion(MINUTES_PER_HOUR);
+  const minutes = useWatch({ control, name: 'durationMinutes' });
   return (
     <NumberField
       control={control}
       name="durationMinutes"
       label={t('field.sleepDuration')}
-      hint={t('field.sleepHint')}
+      hint={joinDetails(minutes > 0 && formatHabitTotal('sleep', minutes), t('field.sleepHint'))}
       suffix={t('unit.hours')}
       range={mapValues(SLEEP_MINUTES_RANGE, conversion.toDisplay)}
       conversion={conversion}

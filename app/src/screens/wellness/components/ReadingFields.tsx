@@ -3,8 +3,11 @@ import {
   compareToRange,
   DIASTOLIC_MMHG_RANGE,
   getBloodPressureLevel,
+  getGlucoseLevel,
   GLUCOSE_DISPLAY_RANGES,
+  GLUCOSE_MMOL_L_RANGE,
   GLUCOSE_TIMINGS,
+  GLUCOSE_URGENCIES,
   SYSTOLIC_MMHG_RANGE,
   toGlucoseDisplayValue,
   toGlucoseMmolL,
@@ -74,6 +77,9 @@ export function BloodPressureFields({ control, autoFocus }: EntryFieldsProps) {
 export function GlucoseFields({ control, autoFocus }: EntryFieldsProps) {
   const { t } = useTranslation('wellness');
   const { glucoseUnit } = useWellnessPreferences();
+  const [typedMmolL, timing] = useWatch({ control, name: ['glucoseMmolL', 'timing'] });
+  const glucoseMmolL = getPlausibleValue(typedMmolL, GLUCOSE_MMOL_L_RANGE);
+  const level = glucoseMmolL === undefined ? undefined : getGlucoseLevel({ glucoseMmolL, timing });
   return (
     <>
       <NumberField
@@ -89,6 +95,9 @@ export function GlucoseFields({ control, autoFocus }: EntryFieldsProps) {
         }}
         autoFocus={autoFocus}
       />
+      {level && level !== 'aboveTarget' && (
+        <CareWarning urgency={GLUCOSE_URGENCIES[level]} reason={t(`glucose.warning.${level}`)} />
+      )}
       <SegmentedField
         control={control}
         name="timing"

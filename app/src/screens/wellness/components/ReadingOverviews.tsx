@@ -5,13 +5,11 @@ import {
   GLUCOSE_TARGETS_MMOL_L,
   GLUCOSE_TIMINGS,
   toGlucoseDisplayValue,
-  type GlucoseTiming,
   type Pregnancy,
 } from '@moonwren/core';
 import { mapValues } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { getUrgencyAccent } from '@screens/symptoms/components/CareWarning';
-import type { Accent } from '@theme/palette';
 import { formatBloodPressure, formatGlucose } from '../formatWellness';
 import { usePregnancyEvents } from '../hooks/usePregnancyEvents';
 import { useWellnessPreferences } from '../hooks/useWellnessPreferences';
@@ -19,18 +17,10 @@ import { GlucoseUnitControl } from './PreferenceControls';
 import { ReadingsPanel } from './ReadingsPanel';
 import { BloodPressureWarning, GlucoseWarning } from './WellnessWarnings';
 
-const PRESSURE_THRESHOLD_LINES = BLOOD_PRESSURE_LEVELS.flatMap((level) =>
-  Object.values(BLOOD_PRESSURE_THRESHOLDS[level]).map((value) => ({
-    value,
-    accent: getUrgencyAccent(BLOOD_PRESSURE_URGENCIES[level]),
-  })),
-);
-
-const TIMING_ACCENTS: Record<GlucoseTiming, Accent> = {
-  fasting: 'health',
-  one_hour: 'feed',
-  two_hours: 'ovulatory',
-};
+const PRESSURE_SERIES = [
+  { name: 'systolic', field: 'systolicMmHg' },
+  { name: 'diastolic', field: 'diastolicMmHg' },
+] as const;
 
 export function BloodPressureOverview({ pregnancy }: { pregnancy: Pregnancy }) {
   const { t } = useTranslation('wellness');
@@ -40,19 +30,15 @@ export function BloodPressureOverview({ pregnancy }: { pregnancy: Pregnancy }) {
       <BloodPressureWarning pregnancyId={pregnancy.id} />
       <ReadingsPanel
         readings={readings}
-        series={[
-          {
-            label: t('bloodPressure.systolic'),
-            accent: 'menstrual',
-            getValue: ({ systolicMmHg }) => systolicMmHg,
-          },
-          {
-            label: t('bloodPressure.diastolic'),
-            accent: 'health',
-            getValue: ({ diastolicMmHg }) => diastolicMmHg,
-          },
-        ]}
-        thresholds={PRESSURE_THRESHOLD_LINES}
+        series={PRESSURE_SERIES.map(({ name, field }) => ({
+          label: t(`field.${name}`),
+          accent: 'health',
+          thresholds: BLOOD_PRESSURE_LEVELS.map((level) => ({
+            value: BLOOD_PRESSURE_THRESHOLDS[level][field],
+            accent: getUrgencyAccent(BLOOD_PRESSURE_URGENCIES[level]),
+          })),
+          getValue: (reading) => reading[field],
+        }))}
         caption={t('bloodPressure.caption')}
         formatValue={(reading) => formatBloodPressure(reading)}
       />
@@ -71,16 +57,18 @@ export function GlucoseOverview({ pregnancy }: { pregnancy: Pregnancy }) {
       <ReadingsPanel
         readings={readings}
         series={GLUCOSE_TIMINGS.map((timing) => ({
-          label: t(`glucose.timingOption.${timing}`),
-          accent: TIMING_ACCENTS[timing],
+          label: t(`glucose.timing.${timing}`),
+          accent: 'health',
+          thresholds: [
+            {
+              value: toGlucoseDisplayValue(GLUCOSE_TARGETS_MMOL_L[timing], glucoseUnit),
+              accent: 'warning',
+            },
+          ],
           getValue: (reading) =>
             reading.timing === timing
               ? toGlucoseDisplayValue(reading.glucoseMmolL, glucoseUnit)
               : undefined,
-        }))}
-        thresholds={GLUCOSE_TIMINGS.map((timing) => ({
-          value: toGlucoseDisplayValue(GLUCOSE_TARGETS_MMOL_L[timing], glucoseUnit),
-          accent: TIMING_ACCENTS[timing],
         }))}
         caption={t(
           'glucose.caption',

@@ -1,9 +1,8 @@
 import type { Pregnancy, WellnessTimer, WellnessTimerType } from '@moonwren/core';
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyView, GlyphButton, Screen } from '@components/ui';
+import { ActionButton, EmptyView, Screen, Separator } from '@components/ui';
 import { useDatabaseStatus } from '@hooks/useRecords';
 import { useScreenAwake } from '@hooks/useScreenAwake';
 import { WELLNESS_STYLES } from '../presentations';
@@ -49,13 +48,20 @@ export function TimerScreen({
     <Screen
       title={t(`timer.title.${type}`)}
       accessory={
-        <GlyphButton
-          icon={Plus}
-          label={t(`add.${type}`)}
+        <ActionButton
+          emphasis="plain"
+          accent={WELLNESS_STYLES[type].accent}
+          label={t('timer.addPast')}
+          aria-label={t(`add.${type}`)}
           onPress={() => navigation.navigate('WellnessEntry', { pregnancyId: pregnancy.id, type })}
         />
       }
-      footer={controls}
+      footer={
+        <>
+          <Separator />
+          {controls}
+        </>
+      }
       scrollable={false}>
       <EventHistory events={stoppedTimers}>{children}</EventHistory>
     </Screen>

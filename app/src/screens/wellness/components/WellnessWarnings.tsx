@@ -22,6 +22,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentDate, useNow } from '@hooks/useNow';
 import { formatDayAndTime } from '@i18n/formatTime';
+import { joinDetails } from '@i18n/joinDetails';
 import { CareWarning } from '@screens/symptoms/components/CareWarning';
 import { formatEventValue } from '../formatWellness';
 import { usePregnancyEvents } from '../hooks/usePregnancyEvents';
@@ -44,7 +45,12 @@ function ReadingWarning({
   const { t } = useTranslation('wellness');
   const value = formatEventValue(reading, useWellnessPreferences());
   const time = formatDayAndTime(reading.start, useNow());
-  return <CareWarning urgency={urgency} reason={t('readings.warning', { value, time, advice })} />;
+  return (
+    <CareWarning
+      urgency={urgency}
+      reason={t('readings.warning', { advice, reading: joinDetails(value, time) })}
+    />
+  );
 }
 
 export function BloodPressureWarning({ pregnancyId }: { pregnancyId: string }) {

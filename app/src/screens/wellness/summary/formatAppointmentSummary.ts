@@ -23,13 +23,14 @@ import {
   formatSymptomLines,
   formatWeightLines,
   selectEvents,
+  type SummaryLine,
 } from './formatSummaryLines';
 
 const t = i18n.getFixedT(null, 'wellness');
 
-interface SummarySection {
+export interface SummarySection {
   heading: string;
-  lines: string[];
+  lines: SummaryLine[];
 }
 
 interface SummaryInput {
@@ -41,6 +42,10 @@ interface SummaryInput {
   events: readonly PregnancyEvent[];
   openQuestions: readonly PregnancyEventOf<'question'>[];
   preferences: WellnessUnits & { visibleTrackers: readonly TrackerType[] };
+}
+
+function formatListItem(line: SummaryLine): string {
+  return `- ${typeof line === 'string' ? line : t('summary.line', line)}`;
 }
 
 function formatSections({
@@ -108,7 +113,7 @@ export function formatAppointmentSummary(input: SummaryInput) {
     lines: openQuestions.map(({ text }) => text),
   };
   const paragraphs = compact([questionSection, ...sections]).map(({ heading, lines }) =>
-    [heading, ...lines.map((line) => `- ${line}`)].join('\n'),
+    [heading, ...lines.map(formatListItem)].join('\n'),
   );
   return {
     title,

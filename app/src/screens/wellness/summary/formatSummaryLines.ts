@@ -3,6 +3,7 @@ import {
   getBloodPressureLevel,
   getGlucoseLevel,
   HABIT_TYPES,
+  isUrgentSymptom,
   roundTo,
   SCORE_NAMES,
   SCORE_RANGE,
@@ -37,7 +38,14 @@ const t = i18n.getFixedT(null, ['wellness', 'format', 'symptoms', 'dayLog']);
 
 const LATEST_ENTRY_COUNT = 5;
 
-const formatLine = (label: string, value: string) => t('summary.line', { label, value });
+/** A sentence, or a labeled value. */
+export type SummaryLine = string | { label: string; value: string; isFlagged: boolean };
+
+const createLine = (label: string, value: string, isFlagged = false) => ({
+  label,
+  value,
+  isFlagged,
+});
 const formatDayCount = (count: number) => t('format:days', { count });
 const formatEventDate = ({ start }: PregnancyEvent) => formatCalendarDate(toLocalDate(start));
 
@@ -53,7 +61,7 @@ function formatEntryLines(
   events: readonly PregnancyEvent[],
   overview: string,
   units: WellnessUnits,
-): string[] {
+): SummaryLine[] {
   const lines = events.flatMap((event, index) => {
     const flag = formatEventFlag(event);
     if (index >= LATEST_ENTRY_COUNT && flag === undefined) {
@@ -63,7 +71,7 @@ function formatEntryLines(
       day: formatEventDate(event),
       time: formatClockTime(event.start),
     });
-    return formatLine(time, joinDetails(formatEventValue(event, units), flag));
+    return createLine(time, joinDetails(formatEventValue(event, units), flag), flag !== undefined);
   });
   const omittedCount = events.length - lines.length;
   return compact([
@@ -78,28 +86,34 @@ export function formatSymptomLines({
   symptoms,
   bleedingDays,
   averageScores,
-}: DayLogSummary): string[] {
+}: DayLogSummary): SummaryLine[] {
   const bleeding = bleedingDays.map(
     ({ date, flow }) => `${formatCalendarDate(date)} (${t(`dayLog:flow.${flow}`)})`,
   );
   return compact([
     loggedDayCount > 0 && t('summary.checkIns', { count: loggedDayCount }),
-    bleeding.length > 0 && formatLine(t('summary.bleeding'), bleeding.join(', ')),
+    bleeding.length > 0 && createLine(t('summary.bleeding'), bleeding.join(', '), true),
     ...symptoms.map(({ symptom, dayCount, peakSeverity, lastDate }) =>
-      formatLine(
+      createLine(
         getSymptomLabel(symptom),
         joinDetails(
           formatDayCount(dayCount),
-          peakSeverity && t(`summary.peakSeverity.${peakSeverity}`),
-          t('summary.lastDate', { date: formatCalendarDate(lastDate) }),
+          peakSeverity &&
+            t(
+              dayCount > 1
+                ? `summary.peakSeverity.${peakSeverity}`
+                : `symptoms:inlineSeverity.${peakSeverity}`,
+            ),
+          isUrgentSymptom(symptom) && t('summary.lastDate', { date: formatCalendarDate(lastDate) }),
         ),
+        isUrgentSymptom(symptom),
       ),
     ),
     ...SCORE_NAMES.map((name) => {
       const score = averageScores[name];
       return (
         score !== undefined &&
-        formatLine(
+        createLine(
           t(`dayLog:score.${name}.label`),
           t('summary.score', { score: roundTo(score, 1), max: SCORE_RANGE.max }),
         )
@@ -112,7 +126,7 @@ export function formatWeightLines(
   [latest, ...earlierWeights]: readonly PregnancyEventOf<'weight'>[],
   prePregnancyWeightKg: number | undefined,
   units: UnitSystem,
-): string[] {
+): SummaryLine[] {
   if (latest === undefined) {
     return [];
   }
@@ -120,7 +134,7 @@ export function formatWeightLines(
   const formatGainFrom = (baselineKg: number) =>
     formatGain(calculateWeightGain(latest.weightKg, baselineKg, units), units);
   return compact([
-    formatLine(formatEventDate(latest), formatQuantity('weight', latest.weightKg, units)),
+    createLine(formatEventDate(latest), formatQuantity('weight', latest.weightKg, units)),
     earliest &&
       t('summary.change', {
         gain: formatGainFrom(earliest.weightKg),
@@ -134,7 +148,7 @@ export function formatWeightLines(
 export function formatBloodPressureLines(
   readings: readonly PregnancyEventOf<'blood_pressure'>[],
   units: WellnessUnits,
-): string[] {
+): SummaryLine[] {
   const average = formatBloodPressure({
     systolicMmHg: Math.round(meanBy(readings, ({ systolicMmHg }) => systolicMmHg)),
     diastolicMmHg: Math.round(meanBy(readings, ({ diastolicMmHg }) => diastolicMmHg)),
@@ -150,7 +164,7 @@ export function formatBloodPressureLines(
 export function formatGlucoseLines(
   readings: readonly PregnancyEventOf<'glucose'>[],
   units: WellnessUnits,
-): string[] {
+): SummaryLine[] {
   const overview = joinDetails(
     t('summary.readings', { count: readings.length }),
     t('summary.outOfTargetCount', { count: readings.filter(getGlucoseLevel).length }),
@@ -161,15 +175,15 @@ export function formatGlucoseLines(
 export function formatMovementLines(
   sessions: readonly KickSession[],
   units: WellnessUnits,
-): string[] {
+): SummaryLine[] {
   return formatEntryLines(sessions, t('summary.counts', { count: sessions.length }), units);
 }
 
 /** One line per day. */
-export function formatContractionLines(contractions: readonly Contraction[]): string[] {
+export function formatContractionLines(contractions: readonly Contraction[]): SummaryLine[] {
   return Object.entries(groupBy(contractions, formatEventDate)).map(([date, dayContractions]) => {
     const { count, averageDurationMs, averageIntervalMs } = summarizeContractions(dayContractions);
-    return formatLine(
+    return createLine(
       date,
       joinDetails(
         t('summary.timedCount', { count }),
@@ -182,7 +196,7 @@ export function formatContractionLines(contractions: readonly Contraction[]): st
   });
 }
 
-export function formatHabitLines(events: readonly PregnancyEvent[]): string[] {
+export function formatHabitLines(events: readonly PregnancyEvent[]): SummaryLine[] {
   return HABIT_TYPES.flatMap((type) => {
     const totals = [...sumHabitByDate(selectEvents(events, type)).values()];
     if (totals.length === 0) {
@@ -192,7 +206,7 @@ export function formatHabitLines(events: readonly PregnancyEvent[]): string[] {
       days: formatDayCount(totals.length),
       value: formatHabitTotal(type, mean(totals)),
     };
-    return formatLine(
+    return createLine(
       t(`type.${type}`),
       t(type === 'vitamin' ? 'summary.vitaminDays' : 'summary.habitAverage', values),
     );
