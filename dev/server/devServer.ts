@@ -10,6 +10,7 @@ import { mapValues } from 'es-toolkit';
 import { pino } from 'pino';
 import { readFakeReceipt } from '../billing.fake';
 import { createMailbox, type Mailbox } from './mailbox';
+import { standInModel } from './standInModel';
 
 /** Every preview tab and test shares one address. */
 const RATE_LIMIT_FACTOR = 1000;
@@ -20,7 +21,7 @@ export interface DevServer extends RunningServer {
   mailbox: Mailbox;
 }
 
-/** Starts the real routes on loopback, with mail and billing in memory. */
+/** Starts the real routes on loopback, with stand-ins for mail, billing and the language model. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const { getNow = () => toInstant(Date.now()) } = options;
   const mailbox = createMailbox();
@@ -33,6 +34,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     authSecret: randomUUID(),
     logger: pino({ level: 'error' }),
     mailer: mailbox,
+    languageModel: standInModel,
     receiptVerifier: { verifyReceipt: async (receipt) => readFakeReceipt(receipt, getNow()) },
     ...options,
     rateLimits: { ...rateLimits, ...options.rateLimits },

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { LanguageModel } from './ai/languageModel';
 import type { ReceiptVerifier } from './billing/receipts';
 import type { Database } from './database/database';
 import type { RateLimiter } from './http/rateLimiter';
@@ -11,6 +12,8 @@ export interface ServerDependencies {
   logger: Logger;
   mailer: Mailer;
   receiptVerifier: ReceiptVerifier;
+  /** Without one, chat and patterns answer 503. */
+  languageModel?: LanguageModel;
 }
 
 export interface ServerContext extends ServerDependencies {

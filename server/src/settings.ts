@@ -39,6 +39,12 @@ export const settingsSchema = z.object({
       'must be a hop count or a comma-separated list of addresses and subnets',
     )
     .optional(),
+  LLM_BASE_URL: z
+    .url({ protocol: /^https?$/, hostname: /./, error: 'must be an http:// or https:// URL' })
+    .refine((url) => !/^\w+:\/\/[^/]*@/.test(url), 'must not contain credentials; set LLM_API_KEY')
+    .optional(),
+  LLM_MODEL: z.string().optional(),
+  LLM_API_KEY: z.string().optional(),
 });
 
 /** An empty variable counts as unset. The error names every invalid variable, but no value. */

@@ -1,1 +1,4 @@
+export * from './chatContext';
+export * from './patterns';
 export * from './schemas';
+export * from './threadTitle';

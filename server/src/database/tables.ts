@@ -9,6 +9,7 @@ import {
   bigint,
   boolean,
   customType,
+  date,
   foreignKey,
   index,
   integer,
@@ -204,6 +205,16 @@ export const photos = pgTable(
     }).onDelete('cascade'),
   ],
 );
+
+/** The pattern statements of each user's latest cycle. */
+export const patternSummaries = pgTable('pattern_summaries', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => accounts.id, CASCADE),
+  cycleStart: date().notNull(),
+  cycleCount: integer().notNull(),
+  statements: jsonb().$type<string[]>().notNull(),
+});
 
 /** The columns and their order are those that rate-limiter-flexible requires. */
 export const rateLimits = pgTable('rate_limits', {

@@ -1,4 +1,5 @@
 import { createAccountRouter } from '../accounts/routes';
+import { createAiRouter } from '../ai/routes';
 import { createAuthRouter } from '../auth/routes';
 import { createBillingRouter } from '../billing/routes';
 import { createHealthRouter } from '../health/routes';
@@ -12,5 +13,6 @@ export const AUTHENTICATED_ROUTERS = [
   createSyncRouter,
   createSharingRouter,
   createBillingRouter,
+  createAiRouter,
   createAccountRouter,
 ];

@@ -84,7 +84,13 @@ export async function writeRecords(
   notifyScope(scope.id);
 }
 
-async function findDocument(orm: Orm, scopeId: string, collection: CollectionName, id: string) {
+/** Returns the stored version of a record, even a deleted one. */
+export async function findDocument(
+  orm: Orm,
+  scopeId: string,
+  collection: CollectionName,
+  id: string,
+) {
   const [row] = await orm
     .select({ document: records.document })
     .from(records)
