@@ -73,7 +73,7 @@ test('a second pregnancy is in the switcher, and prompts from 42 weeks', async (
   const { page } = await openDevice(account, { now: getLocalTime('12:00', 1) });
   const prompt = page.getByRole('heading', { name: 'Had the baby?' });
 
-  await page.getByRole('button', { name: 'Your pregnancy. Switch' }).click();
+  await page.getByRole('button', { name: 'Pregnancy. Switch' }).click();
   await page.getByRole('button', { name: /^Ada/ }).click();
   await page.getByRole('button', { name: 'Switch or add a baby' }).click();
   await page.getByRole('button', { name: 'My pregnancy' }).click();

@@ -1,5 +1,6 @@
 export default {
   title: 'Your pregnancy',
+  shortTitle: 'Pregnancy',
   openSwitcher: '{{title}}. Switch to a baby',
   weekLabel: 'Week',
   week: 'Week {{week}}',
@@ -17,8 +18,8 @@ export default {
     remaining_one: '{{count}} day to go.',
     remaining_other: '{{count}} days to go.',
     due: 'Due today.',
-    past_one: '{{count}} day past your due date.',
-    past_other: '{{count}} days past your due date.',
+    past_one: '{{count}} day past due.',
+    past_other: '{{count}} days past due.',
   },
   links: {
     warningSigns: 'When to call your midwife or doctor',
@@ -94,8 +95,7 @@ export default {
     summary: 'Start tracking feeds and sleep',
     prompt: {
       title: 'Had the baby?',
-      message:
-        'You’re past 42 weeks. If you’re still waiting, call your midwife or doctor today. If your due date has changed, correct it in Pregnancy details.',
+      message: 'You’re past 42 weeks. If you’re still waiting, call your midwife or doctor today.',
     },
     gestation: 'Born at {{gestation}}, by your due date.',
     pretermGestation:

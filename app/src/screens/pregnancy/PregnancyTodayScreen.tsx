@@ -1,5 +1,4 @@
 import { isBirthNear, type Pregnancy } from '@moonwren/core';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
 import { DueMedicines } from '@screens/medications/DueMedicines';
@@ -30,13 +29,10 @@ function ActivePregnancyCards({ pregnancy }: { pregnancy: Pregnancy }) {
 }
 
 export function PregnancyTodayScreen() {
-  const { t } = useTranslation(['pregnancy', 'common']);
   const pregnancy = useActivePregnancy();
   usePregnancyDeduplication();
   return (
-    <Screen
-      kind="tab"
-      header={<PregnancyTodayHeader title={t(pregnancy ? 'title' : 'common:tabs.Today')} />}>
+    <Screen kind="tab" header={<PregnancyTodayHeader hasPregnancy={pregnancy !== undefined} />}>
       {pregnancy && <WellnessWarnings pregnancy={pregnancy} />}
       <SharingNotices />
       <DueMedicines />

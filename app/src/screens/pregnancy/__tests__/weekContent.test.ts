@@ -53,7 +53,7 @@ test('the week in progress is shown beside the completed weeks', () => {
 test.each([
   ['2026-10-07', '1 day to go.'],
   ['2026-10-08', 'Due today.'],
-  ['2026-10-10', '2 days past your due date.'],
+  ['2026-10-10', '2 days past due.'],
 ])('the countdown on %s reads "%s"', (today, expected) => {
   expect(formatCountdown('2026-10-08', today)).toBe(expected);
 });

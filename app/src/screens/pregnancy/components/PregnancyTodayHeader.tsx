@@ -7,13 +7,17 @@ import { useBabies } from '@hooks/useBabies';
 import { useCurrentDate } from '@hooks/useNow';
 import { formatCalendarDate } from '@i18n/formatTime';
 import { BabySwitcherSheet } from '@screens/babies/BabySwitcherSheet';
+import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 
-/** The date, `title` and sync state. The title opens the switcher if the user has a baby. */
-export function PregnancyTodayHeader({ title }: { title: string }) {
-  const { t } = useTranslation('pregnancy');
+/** The date, title and sync state. The title opens the switcher if the user has a baby. */
+export function PregnancyTodayHeader({ hasPregnancy }: { hasPregnancy: boolean }) {
+  const { t } = useTranslation(['pregnancy', 'common']);
   const today = useCurrentDate();
   const hasBabies = useBabies().length > 0;
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+  // A title that wrapped beside a longer sync state would shift the content after each save.
+  const titleKey = useIsCompactWindow() || hasBabies ? 'shortTitle' : 'title';
+  const title = t(hasPregnancy ? titleKey : 'common:tabs.Today');
   const heading = (
     <>
       <Typography variant="detail" tone="textSoft">

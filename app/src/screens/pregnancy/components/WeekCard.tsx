@@ -12,10 +12,10 @@ import {
   formatPregnancyWeek,
   formatSizeComparison,
 } from '../formatPregnancy';
+import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 import { getWeekContent } from '../weekContent';
 
-const RING_SIZE = { regular: 128, compact: 96 };
-const MIN_REGULAR_WINDOW_WIDTH = 375;
+const RING_SIZE = { regular: 120, compact: 96 };
 const NO_BREAK_SPACE = '\u00a0';
 const MAX_RING_FONT_SCALE = 1.3;
 /** Below this width, multiplied by the font scale, the text wraps under the ring. */
@@ -26,7 +26,8 @@ export function WeekCard({ pregnancy: { dueDate, fetusCount } }: { pregnancy: Pr
   const { t } = useTranslation('pregnancy');
   const { navigate } = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const ringSize = RING_SIZE[width >= MIN_REGULAR_WINDOW_WIDTH ? 'regular' : 'compact'];
+  const isCompact = useIsCompactWindow();
+  const ringSize = isCompact ? RING_SIZE.compact : RING_SIZE.regular;
   const today = useCurrentDate();
   const gestation = getGestation(dueDate, today);
   const { size, summary } = getWeekContent(gestation.week);
@@ -43,7 +44,7 @@ export function WeekCard({ pregnancy: { dueDate, fetusCount } }: { pregnancy: Pr
           <Typography variant="small" tone="textSoft" maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
             {t('weekLabel')}
           </Typography>
-          <Typography variant="hero">{gestation.week}</Typography>
+          <Typography variant={isCompact ? 'title' : 'hero'}>{gestation.week}</Typography>
         </RingMeter>
         <Column
           gap="tiny"
