@@ -160,7 +160,10 @@ test('weight gain reaches the shared summary until weight is hidden', async ({
   await expect(getButton(page, /^Weight/)).toBeHidden();
 });
 
-test('blood pressure can be logged after a birth', async ({ createAccount, openDevice }) => {
+test('blood pressure after a birth warns on Today and joins the past summary', async ({
+  createAccount,
+  openDevice,
+}) => {
   const changes = buildWellnessChanges([], {
     status: 'born',
     dueDate: getDaysAgo(40),
@@ -173,4 +176,12 @@ test('blood pressure can be logged after a birth', async ({ createAccount, openD
   await submitFields(page, { 'Systolic (top)': '160', 'Diastolic (bottom)': '95' });
   await expect(getButton(page, /^160\/95 .* Very high$/)).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('Call emergency services now.');
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Add reading')).toBeHidden();
+  await expect(page.getByRole('alert')).toContainText('160/95');
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await getButton(page, /^Past pregnancies/).click();
+  await getButton(page, 'Appointment summary').click();
+  await expect(page.getByText('160/95 · Very high')).toBeVisible();
 });

@@ -110,7 +110,7 @@ export default {
   settings: {
     title: 'Settings',
     showWeight: 'Show weight',
-    showWeightSummary: 'Off hides it everywhere, including your summary.',
+    showWeightSummary: 'Off hides it on every screen and in your summary.',
     trackGlucose: 'Track blood glucose',
     trackGlucoseSummary: 'If you’ve been asked to test at home.',
   },

@@ -16,13 +16,13 @@ export function SummarySectionPanel({ heading, lines }: SummarySection) {
               <Typography
                 variant="label"
                 tone={line.isFlagged ? 'danger' : 'text'}
-                style={styles.label}>
+                style={styles.cell}>
                 {line.label}
               </Typography>
               <Typography
                 variant="detail"
                 tone={line.isFlagged ? 'danger' : 'text'}
-                style={styles.value}>
+                style={styles.cell}>
                 {line.value}
               </Typography>
             </Row>
@@ -33,4 +33,4 @@ export function SummarySectionPanel({ heading, lines }: SummarySection) {
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 2 }, value: { flex: 3 } });
+const styles = StyleSheet.create({ cell: { flex: 1 } });

@@ -65,7 +65,7 @@ function WeightPanel({ pregnancy }: { pregnancy: Pregnancy }) {
   const hasBaseline = prePregnancyWeightKg !== undefined;
   const lastDay = Math.max(PREGNANCY_LENGTH_DAYS, latestPoint.x);
   const band = getBandPoints(pregnancy, lastDay, units);
-  const values = [...points.map(({ y }) => y), ...band.flatMap(({ low, high }) => [low, high])];
+  const values = [...points.map(({ y }) => y), ...band.flatMap(({ low, high }) => [0, low, high])];
   const recommendedGain = getRecommendedGain(pregnancy, latestPoint.x, units);
   const weightText = formatQuantity('weight', latestWeight.weightKg, units);
   const latest = hasBaseline ? formatGain(latestPoint.y, units) : weightText;
