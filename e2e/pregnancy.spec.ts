@@ -28,6 +28,9 @@ test('Today, the weeks and the calendar follow the due date', async ({
   await page.getByText('Jul 2 to Jul 8').hover();
   await page.mouse.wheel(390, 0);
   await expect(getHeading('Week 28')).toBeVisible();
+  await getButton('Ask AI').click();
+  await expect(getHeading('Moonwren Premium')).toBeVisible();
+  await getButton('Back').click();
   await expect(page.getByText('About the size of a red cabbage')).toBeInViewport({ ratio: 1 });
   await getButton('Back to week 27').click();
   await getButton('Previous week').click({ clickCount: 26 });
