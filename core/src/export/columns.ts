@@ -1,0 +1,55 @@
+import type { Cells, ExportColumn } from './table';
+
+/** Headers are part of the file format, which the import reads, so they are never translated. */
+export const LEADING_COLUMNS = {
+  date: { header: 'Date', isAlwaysWritten: true },
+  time: { header: 'Time' },
+  entry: { header: 'Entry', isAlwaysWritten: true },
+} satisfies Record<string, ExportColumn>;
+
+export const BABY_COLUMNS = {
+  baby: { header: 'Baby', isAlwaysWritten: true },
+  ...LEADING_COLUMNS,
+  duration: { header: 'Duration (min)' },
+  leftDuration: { header: 'Left (min)' },
+  rightDuration: { header: 'Right (min)' },
+  side: { header: 'Last side' },
+  bottleAmount: { header: 'Bottle amount', quantity: 'volume' },
+  milkType: { header: 'Milk' },
+  diaper: { header: 'Diaper' },
+  stoolColor: { header: 'Stool color' },
+  weight: { header: 'Weight', quantity: 'weight' },
+  length: { header: 'Length', quantity: 'length' },
+  head: { header: 'Head circumference', quantity: 'length' },
+  temperature: { header: 'Temperature', quantity: 'temperature' },
+  method: { header: 'Temperature method' },
+  symptoms: { header: 'Symptoms' },
+  medicine: { header: 'Medicine' },
+  dose: { header: 'Dose' },
+  note: { header: 'Note', isAlwaysWritten: true },
+  author: { header: 'Logged by' },
+  pumpedTotal: { header: 'Pumped total', quantity: 'volume' },
+  pumpedLeft: { header: 'Pumped left', quantity: 'volume' },
+  pumpedRight: { header: 'Pumped right', quantity: 'volume' },
+  isPowerPump: { header: 'Power pumping' },
+  stashAmount: { header: 'Stash amount', quantity: 'volume' },
+  location: { header: 'Stash location' },
+  container: { header: 'Container' },
+  targetContainer: { header: 'Combined into' },
+  schedule: { header: 'Schedule' },
+  scheduleEnd: { header: 'Schedule ends' },
+  hasReminders: { header: 'Reminders' },
+  isRunning: { header: 'Still running' },
+  needsReview: { header: 'End not confirmed' },
+  start: { header: 'Start', isAlwaysWritten: true },
+  end: { header: 'End', isAlwaysWritten: true },
+  segments: { header: 'Segments (seconds from start)' },
+  birthDate: { header: 'Date of birth' },
+  sex: { header: 'Sex' },
+  gestation: { header: 'Gestation at birth' },
+  medicineId: { header: 'Medicine ID' },
+  linkedId: { header: 'Linked entry ID' },
+  id: { header: 'Entry ID', isAlwaysWritten: true },
+} satisfies Record<string, ExportColumn>;
+
+export type BabyCells = Cells<typeof BABY_COLUMNS>;
