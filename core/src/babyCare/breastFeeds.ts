@@ -49,7 +49,11 @@ function shiftFeed<Feed extends FeedTimes>(feed: Feed, start: Instant): Feed {
   return { ...shiftInterval(feed, offsetMs), ...(segments && { segments }) };
 }
 
-function buildFeedTimes({ start, sideMs, side: lastSide = 'right' }: BreastFeedTiming): FeedTimes {
+export function buildFeedTimes({
+  start,
+  sideMs,
+  side: lastSide = 'right',
+}: BreastFeedTiming): FeedTimes {
   const segments = [];
   let end = start;
   for (const side of [getOppositeSide(lastSide), lastSide]) {

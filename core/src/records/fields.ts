@@ -50,6 +50,8 @@ export const babyEventFields = {
   start: instantSchema,
   end: instantSchema.optional(),
   note: noteSchema.optional(),
+  /** Equal for all the events of one import, so that any device can undo it as a whole. */
+  importedAt: instantSchema.optional(),
 };
 export const timerEventFields = {
   ...babyEventFields,
