@@ -1,1 +1,35 @@
-export default {};
+export default {
+  title: 'Export',
+  subject: 'What to export',
+  dates: 'Dates',
+  firstDate: 'From',
+  lastDate: 'To',
+  lastDateTooEarly: 'The last day can’t be before the first.',
+  cycle: 'Cycle',
+  pregnancy: 'Pregnancy',
+  pastPregnancy: 'Pregnancy, {{month}}',
+  range: { all: 'All', days: '{{count}} days', custom: 'Choose dates' },
+  allDates: 'Everything logged so far',
+  dateRange: '{{first}} to {{last}}',
+  contents: {
+    baby: 'Feeds, sleep, diapers, growth, pumping, the milk stash, medicines and health, with notes and who logged each. Photos are listed without their pictures.',
+    cycle: 'Periods, cycle lengths and every day log: flow, symptoms, mood, energy and notes.',
+    pregnancy:
+      'The due date, day logs, readings, habits, kick counts, contractions and your questions, with notes.',
+  },
+  format: 'A CSV file opens in any spreadsheet. Anyone you send it to can read all of it.',
+  unnamedOwner: 'Parent',
+  unnamedCaregiver: 'Caregiver',
+  share: 'Export CSV',
+  fileName: 'Moonwren {{subject}} {{dates}}.csv',
+  done_zero: 'Nothing is logged on these dates, so the file has only headings.',
+  done_one: 'Exported 1 row',
+  done_other: 'Exported {{count, number}} rows',
+  failed: 'The file wasn’t created. Check that your phone has free space, then try again.',
+  locked: {
+    title: 'Export is part of Premium',
+    message: 'Take your logs to a doctor’s visit as a spreadsheet.',
+    action: 'See Premium',
+  },
+  empty: { title: 'Nothing to export yet', message: 'Come back once you have logged something.' },
+};

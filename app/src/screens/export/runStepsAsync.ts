@@ -1,0 +1,25 @@
+import type { Steps } from '@moonwren/core';
+import { createYielder } from '@sync/concurrency';
+
+interface RunOptions {
+  onProgress?(fraction: number): void;
+  signal?: AbortSignal;
+}
+
+/** Runs `steps` without blocking input. Rejects at the first step after `signal` aborts. */
+export async function runStepsAsync<Result>(
+  steps: Steps<Result>,
+  { onProgress, signal }: RunOptions = {},
+): Promise<Result> {
+  const yieldIfDue = createYielder();
+  let step = steps.next();
+  while (!step.done) {
+    await yieldIfDue();
+    if (signal?.aborted) {
+      throw new Error('The signal aborted the steps');
+    }
+    onProgress?.(step.value);
+    step = steps.next();
+  }
+  return step.value;
+}

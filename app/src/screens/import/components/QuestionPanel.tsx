@@ -1,0 +1,67 @@
+import {
+  DATE_ORDERS,
+  parseTimestamp,
+  UNIT_SYSTEMS,
+  type ImportQuestion,
+  type TrackerAnswers,
+} from '@moonwren/core';
+import { useTranslation } from 'react-i18next';
+import { Column, Panel, Typography, type ChoiceOption } from '@components/ui';
+import { formatCalendarDate } from '@i18n/formatTime';
+import { i18n } from '@i18n/i18n';
+import { RadioChips } from '@screens/export/components/RadioChips';
+
+/** More names than this come from a damaged file, and rendering them all would freeze the screen. */
+const MAX_CHILD_COUNT = 50;
+
+function listOptions(question: ImportQuestion): ChoiceOption<string>[] {
+  switch (question.option) {
+    case 'childName':
+      return question.childNames
+        .slice(0, MAX_CHILD_COUNT)
+        .map((name) => ({ value: name, label: name }));
+    case 'units':
+      return UNIT_SYSTEMS.map((value) => ({ value, label: i18n.t(`import:question.${value}`) }));
+    case 'dateOrder':
+      return DATE_ORDERS.flatMap((value) => {
+        const timestamp = parseTimestamp(question.exampleCell, value);
+        return timestamp ? { value, label: formatCalendarDate(timestamp.date, 'withYear') } : [];
+      });
+  }
+}
+
+interface QuestionPanelProps {
+  question: ImportQuestion;
+  babyName: string;
+  answers?: TrackerAnswers;
+  onAnswer(answer: TrackerAnswers): void;
+}
+
+export function QuestionPanel({ question, babyName, answers, onAnswer }: QuestionPanelProps) {
+  const { t } = useTranslation('import');
+  const { option } = question;
+  const values = {
+    name: babyName,
+    source: t(`source.${question.source}`),
+    example: option === 'childName' ? '' : question.exampleCell,
+  };
+  const title = t(`question.${option}`, values);
+  return (
+    <Panel>
+      <Column gap="tiny">
+        <Typography variant="strong" role="heading">
+          {title}
+        </Typography>
+        <Typography variant="detail" tone="textSoft">
+          {t(`question.${option}Hint`, values)}
+        </Typography>
+        <RadioChips
+          label={title}
+          options={listOptions(question)}
+          value={answers?.[option]}
+          onChange={(value) => onAnswer({ [option]: value })}
+        />
+      </Column>
+    </Panel>
+  );
+}
