@@ -1,4 +1,6 @@
 export const queryKeys = {
   billingPlans: ['billingPlans'] as const,
   getInvites: (babyId: string) => ['invites', babyId] as const,
+  getChat: (threadId: string) => ['chat', threadId] as const,
+  getPatterns: (cycleStart: string) => ['patterns', cycleStart] as const,
 };

@@ -1,1 +1,51 @@
-export default {};
+export default {
+  title: 'Ask AI',
+  disclaimer: {
+    title: 'Not medical advice.',
+    message: 'AI can be wrong. If you’re worried, call your doctor.',
+  },
+  offline: 'Needs connection',
+  threads: {
+    emptyTitle: 'No chats yet',
+    emptyMessage: 'Ask a question. Your chats stay here to read again, even offline.',
+    create: 'New chat',
+    draft: 'Draft',
+    untitled: 'Chat',
+  },
+  chat: {
+    emptyTitle: 'What’s on your mind?',
+    privacy:
+      'The AI sees this chat, your mode, your week or cycle day, and {{count}} days of symptoms. Never your name, email or notes.',
+    question: 'Your question',
+    answer: 'Answer',
+    placeholder: 'Ask a question',
+    send: 'Send',
+    waiting: 'Writing an answer…',
+    tooLong: 'A question can have up to {{max}} characters.',
+  },
+  failure: {
+    network: 'The connection dropped.',
+    noModel: 'AI isn’t set up on this server.',
+    timeout: 'The AI took too long.',
+    dailyLimit: 'You’ve reached today’s AI limit. It resets within 24 hours.',
+    premium: 'This needs Premium.',
+    threadDeleted: 'That chat was deleted, so this is a new one.',
+    other: 'The AI couldn’t answer.',
+    questionKept: 'Your question is saved.',
+  },
+  deletion: {
+    action: 'Delete chat',
+    title: 'Delete this chat?',
+    message: 'It will be erased from all your devices. This can’t be undone.',
+    done: 'Chat deleted',
+  },
+  patterns: {
+    title: 'Patterns',
+    needsData: 'Log symptoms in {{count}} cycles to see what tends to come up in each phase.',
+    progress: '{{count}} of {{total}} cycles with symptoms',
+    locked: 'You’ve logged enough. Premium shows which symptoms tend to come up in each phase.',
+    unlock: 'Unlock patterns',
+    waiting: 'Looking for patterns…',
+    source: 'Written by AI from {{count}} cycles of symptoms, once a cycle. Not medical advice.',
+  },
+};
