@@ -38,6 +38,7 @@ export default {
     done: '{{name}}’s profile deleted',
   },
   switcher: {
+    openFromMode: '{{title}}. Switch to a baby',
     title: 'Who are you tracking?',
     open: '{{name}}, {{age}}. Switch or add a baby',
     edit: 'Edit {{name}}’s profile',

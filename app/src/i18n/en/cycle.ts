@@ -1,5 +1,6 @@
 export default {
   title: 'Your cycle',
+  shortTitle: 'Cycle',
   cycleDayLabel: 'Cycle day',
   cycleDay: 'Cycle day {{cycleDay}}',
   dateRange: '{{start}} to {{end}}',
@@ -11,11 +12,11 @@ export default {
   },
   phaseTitle: '{{phase}} phase',
   nextPeriod: {
-    upcoming_one: 'Next period in {{count}} day',
-    upcoming_other: 'Next period in {{count}} days',
+    upcoming_one: 'Next period in\u00a0{{count}}\u00a0day',
+    upcoming_other: 'Next period in\u00a0{{count}}\u00a0days',
     today: 'Period expected today',
-    late_one: 'Period {{count}} day late',
-    late_other: 'Period {{count}} days late',
+    late_one: 'Period {{count}}\u00a0day\u00a0late',
+    late_other: 'Period {{count}}\u00a0days\u00a0late',
     upcomingDate: 'Expected around {{date}}',
     lateDate: 'It was expected {{date}}',
     lateAdvice: 'Cycles often vary. If you could be pregnant, take a test.',
@@ -45,7 +46,7 @@ export default {
     },
     pregnant: {
       title: 'Paused during your pregnancy',
-      message: 'Your cycle history is kept. Predictions return with your first period afterward.',
+      message: 'Your cycles are kept. If your pregnancy is over, update it to track periods again.',
       action: 'Back to pregnancy',
     },
     recovery: {
@@ -61,7 +62,7 @@ export default {
   forecast: {
     title: '3-day forecast',
     needsData: 'Log more days',
-    needsDataMessage: 'It needs mood, energy or productivity on these days of {{count}} cycles.',
+    needsDataMessage: 'It starts once you’ve logged how you feel in {{count}} cycles.',
     partial: 'Log more days to fill in the gaps.',
     source: 'Your averages on the same days of past cycles.',
     locked: 'Your forecast is ready',
@@ -103,7 +104,7 @@ export default {
     lastPeriodRequired: 'Choose a date, or turn on “Add it later”.',
     lastPeriodInPregnancy: 'Choose a date after your pregnancy, or turn on “Add it later”.',
     skip: 'Add it later',
-    skipSummary: 'If you’re not sure, or it hasn’t returned yet',
+    skipSummary: 'If you’re unsure or it isn’t back yet',
   },
   periods: {
     title: 'Periods',
@@ -134,8 +135,8 @@ export default {
   insights: {
     lengthTitle: 'Cycle length',
     average: 'average',
-    shortest: 'shortest',
-    longest: 'longest',
+    range: 'range',
+    rangeValue: '{{min}}–{{max}} days',
     regular: 'Regular',
     irregular: 'Irregular',
     variation_zero: 'Your last {{cycleCount}} cycles were the same length.',

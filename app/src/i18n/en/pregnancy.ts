@@ -1,7 +1,6 @@
 export default {
   title: 'Your pregnancy',
   shortTitle: 'Pregnancy',
-  openSwitcher: '{{title}}. Switch to a baby',
   weekLabel: 'Week',
   week: 'Week {{week}}',
   gestation: '{{completedWeeks}}w {{extraDays}}d',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@components/ui';
+import { LoadingView, Screen } from '@components/ui';
+import { useDatabaseStatus } from '@hooks/useRecords';
 import { PatternsCard } from '@screens/ai/PatternsCard';
 import { CycleHealthCard } from './components/CycleHealthCard';
 import { CycleLengthCard } from './components/CycleLengthCard';
@@ -9,12 +10,19 @@ import { useCycleHistory } from './hooks/useCycleHistory';
 export function CycleInsightsScreen() {
   const { t } = useTranslation();
   const history = useCycleHistory();
+  const hasCompletedPull = useDatabaseStatus((status) => status.hasCompletedPull);
   return (
     <Screen kind="tab" title={t('tabs.Insights')}>
-      <CycleLengthCard history={history} />
-      <CycleHealthCard cycles={history.cycles} />
-      <PatternsCard />
-      <CycleLinks periodCount={history.cycles.length} />
+      {hasCompletedPull || history.cycles.length > 0 ? (
+        <>
+          <CycleLengthCard history={history} />
+          <CycleHealthCard cycles={history.cycles} />
+          <PatternsCard />
+          <CycleLinks periodCount={history.cycles.length} />
+        </>
+      ) : (
+        <LoadingView message={t('restoring')} />
+      )}
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { getCyclePrediction, getPeriodAction } from '@moonwren/core';
 import { useTranslation } from 'react-i18next';
 import { Notice, Screen } from '@components/ui';
+import { ModeTodayHeader } from '@screens/babies/ModeTodayHeader';
 import { DueMedicines } from '@screens/medications/DueMedicines';
-import { PregnancyTodayHeader } from '@screens/pregnancy/components/PregnancyTodayHeader';
 import { PostpartumCard } from '@screens/pregnancy/PostpartumCard';
 import { SharingNotices } from '@screens/sharing/SharingNotices';
 import { CycleCard } from './components/CycleCard';
@@ -20,7 +20,7 @@ export function CycleTodayScreen() {
   return (
     <Screen
       kind="tab"
-      header={<PregnancyTodayHeader title={t('title')} />}
+      header={<ModeTodayHeader title={t('title')} shortTitle={t('shortTitle')} />}
       footer={action && <PeriodActions history={history} action={action} />}>
       <SharingNotices />
       <DueMedicines />

@@ -13,9 +13,6 @@ export function CycleHealthCard({ cycles }: { cycles: readonly Cycle[] }) {
   }
   return (
     <Panel title={t('healthTitle')}>
-      {flags.map(({ kind, dayCount, limit }) => (
-        <Notice key={kind} accent="warning" message={t(`flag.${kind}`, { dayCount, limit })} />
-      ))}
       {flags.length > 0 ? (
         <BadgeSummary icon={Stethoscope} title={t('flagsTitle')} summary={t('flagsAdvice')} />
       ) : (
@@ -26,6 +23,9 @@ export function CycleHealthCard({ cycles }: { cycles: readonly Cycle[] }) {
           summary={t('noFlags')}
         />
       )}
+      {flags.map(({ kind, dayCount, limit }) => (
+        <Notice key={kind} accent="warning" message={t(`flag.${kind}`, { dayCount, limit })} />
+      ))}
     </Panel>
   );
 }

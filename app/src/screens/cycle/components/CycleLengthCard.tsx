@@ -13,9 +13,12 @@ import { formatCalendarDate } from '@i18n/formatTime';
 import { formatDayCount } from '../formatCycle';
 
 const CHARTED_CYCLE_COUNT = 12;
+/** With more columns, a label has room only for the month. */
+const MAX_DATE_LABEL_COUNT = 4;
 
 function CycleLengthChart({ cycles }: { cycles: readonly Cycle[] }) {
   const { t } = useTranslation('cycle', { keyPrefix: 'insights' });
+  const labelStyle = cycles.length > MAX_DATE_LABEL_COUNT ? 'shortMonth' : 'short';
   const descriptions = cycles.map(({ start, length }) =>
     t('chartCycle', { date: formatCalendarDate(start), count: length }),
   );
@@ -23,7 +26,7 @@ function CycleLengthChart({ cycles }: { cycles: readonly Cycle[] }) {
     <ColumnChart
       summary={t('chartSummary', { cycles: descriptions.join(' ') })}
       columns={cycles.map(({ start, length, period }) => ({
-        label: formatCalendarDate(start, 'shortMonth'),
+        label: formatCalendarDate(start, labelStyle),
         values: [countIntervalDays(period), length - countIntervalDays(period)],
       }))}
       series={[
@@ -50,8 +53,13 @@ export function CycleLengthCard({ history: { cycles, cycleLength } }: { history:
         <FigureRow
           figures={[
             { value: formatDayCount(cycleLength), label: t('average'), tone: 'menstrual' },
-            { value: formatDayCount(regularity.min), label: t('shortest') },
-            { value: formatDayCount(regularity.max), label: t('longest') },
+            {
+              value:
+                regularity.variationDays === 0
+                  ? formatDayCount(regularity.min)
+                  : t('rangeValue', { min: regularity.min, max: regularity.max }),
+              label: t('range'),
+            },
           ]}
         />
       )}

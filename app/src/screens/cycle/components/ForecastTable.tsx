@@ -1,10 +1,4 @@
-import {
-  roundTo,
-  SCORE_NAMES,
-  SCORE_RANGE,
-  type ForecastDay,
-  type ScoreName,
-} from '@moonwren/core';
+import { SCORE_NAMES, SCORE_RANGE, type ForecastDay, type ScoreName } from '@moonwren/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row, Typography } from '@components/ui';
@@ -26,7 +20,7 @@ function describeScore(name: ScoreName, { date, scores }: ForecastDay): string {
       ? t('noValueLabel')
       : t('value', {
           level: getScoreLabel(name, score),
-          score: roundTo(score, 1),
+          score: score.toFixed(1),
           max: SCORE_RANGE.max,
         });
   return t('dayValue', { day: formatCalendarDate(date, 'weekday'), value });
@@ -41,10 +35,16 @@ function ScoreCell({ name, score }: { name: ScoreName; score: number | undefined
       <Typography
         variant="smallLabel"
         tone={tone}
-        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}>
         {score === undefined ? t('forecast.noValue') : getScoreLabel(name, score)}
       </Typography>
+      {score !== undefined && (
+        <Typography variant="small" tone={tone} maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}>
+          {score.toFixed(1)}
+        </Typography>
+      )}
     </View>
   );
 }
@@ -96,5 +96,11 @@ export function ForecastTable({ days }: { days: readonly ForecastDay[] }) {
 const styles = StyleSheet.create({
   nameColumn: { flex: 5 },
   dayColumn: { flex: 3 },
-  cell: { paddingVertical: SPACE.small, borderRadius: CORNER.control },
+  cell: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACE.tiny,
+    borderRadius: CORNER.control,
+  },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyView, LoadingView, Panel } from '@components/ui';
 import { useDatabaseStatus } from '@hooks/useRecords';
 import { useUpdateUser } from '@hooks/useUser';
+import { i18n } from '@i18n/i18n';
 
 function getInactiveReason({ cycles, pregnancies, today }: CycleHistory) {
   if (findActivePregnancy(pregnancies)) {
@@ -22,7 +23,7 @@ export function NoPredictionCard({ history }: { history: CycleHistory }) {
   const hasCompletedPull = useDatabaseStatus((status) => status.hasCompletedPull);
   const updateUser = useUpdateUser();
   if (!hasCompletedPull) {
-    return <LoadingView />;
+    return <LoadingView message={i18n.t('restoring')} />;
   }
   const reason = getInactiveReason(history);
   const action = { label: t('pregnant.action'), onPress: () => updateUser({ mode: 'pregnant' }) };

@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Column, Glyph, Panel, RingMeter, Row, Typography } from '@components/ui';
+import { useIsCompactWindow } from '@hooks/useIsCompactWindow';
 import { useCurrentDate } from '@hooks/useNow';
 import { joinDetails } from '@i18n/joinDetails';
 import {
@@ -12,7 +13,6 @@ import {
   formatPregnancyWeek,
   formatSizeComparison,
 } from '../formatPregnancy';
-import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 import { getWeekContent } from '../weekContent';
 
 const RING_SIZE = { regular: 120, compact: 96 };
