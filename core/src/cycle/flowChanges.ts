@@ -19,6 +19,10 @@ import { isRecoveryDate } from './pregnancyOverlap';
 /** Whether each logged date has period flow. A date without a log is absent. */
 type FlowByDate = ReadonlyMap<CalendarDate, boolean>;
 
+function indexFlowByDate(dayLogs: readonly DayLog[]): Map<CalendarDate, boolean> {
+  return new Map(combineDayLogsByDate(dayLogs).map(({ date, flow }) => [date, isPeriodFlow(flow)]));
+}
+
 function findPeriodOnDate({ cycles }: CycleHistory, date: CalendarDate): PeriodSpan | undefined {
   return cycles.find(({ period }) => containsDate(period, date))?.period;
 }
@@ -116,9 +120,7 @@ export function createFlowPeriodChanges(
   if (date > history.today || findPregnancyOnDate(history.pregnancies, date)) {
     return [];
   }
-  const flowByDate = new Map(
-    combineDayLogsByDate(storedLogs).map((stored) => [stored.date, isPeriodFlow(stored.flow)]),
-  );
+  const flowByDate = indexFlowByDate(storedLogs);
   const period = findPeriodOnDate(history, date);
   const hadFlow = flowByDate.get(date) ?? period !== undefined;
   const hasFlow = !deleted && isPeriodFlow(flow);
@@ -127,4 +129,28 @@ export function createFlowPeriodChanges(
     return hasFlow ? addPeriodDay(history, flowByDate, date) : [];
   }
   return hadFlow && !hasFlow ? removePeriodDay(history, flowByDate, period, date) : [];
+}
+
+/** Returns the changes that close each open period whose logs would contradict a new `periodLength`. */
+export function createPeriodLengthChanges(
+  { cycles, today }: CycleHistory,
+  dayLogs: readonly DayLog[],
+  periodLength: number,
+): DraftChange[] {
+  const flowByDate = indexFlowByDate(dayLogs);
+  return cycles
+    .filter(({ period }) => period.isOpen)
+    .flatMap(({ start, period }) => {
+      const estimatedEnd = estimatePeriodEnd(start, periodLength);
+      const addedDates = listElapsedDates(
+        { start: addDays(period.end, 1), end: estimatedEnd },
+        today,
+      );
+      const end = addedDates.some((date) => flowByDate.get(date) === false)
+        ? period.end
+        : listElapsedDates(period, today)
+            .filter((date) => date > estimatedEnd && flowByDate.get(date))
+            .at(-1);
+      return end === undefined ? [] : replacePeriods([period], { start, end });
+    });
 }

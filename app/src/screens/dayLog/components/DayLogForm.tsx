@@ -1,6 +1,7 @@
 import {
   applyDayLogEdits,
   createEmptyDayLog,
+  getDefaultFlow,
   getLogContext,
   SCORE_NAMES,
   type CalendarDate,
@@ -15,6 +16,7 @@ import { useRecords } from '@hooks/useRecords';
 import { useSession } from '@hooks/useServices';
 import { formatRelativeDay } from '@i18n/formatTime';
 import { joinDetails } from '@i18n/joinDetails';
+import { useCycleHistory } from '@screens/cycle/hooks/useCycleHistory';
 import { useDayLogForm } from '../hooks/useDayLogForm';
 import { useSymptomChoices } from '../hooks/useSymptomChoices';
 import { useUpdateDayLog } from '../hooks/useUpdateDayLog';
@@ -36,7 +38,11 @@ export function DayLogForm({ date, storedLog }: DayLogFormProps) {
   const context = getLogContext(pregnancies, date);
   const [openedLog] = useState(() => storedLog ?? createEmptyDayLog(userId, date));
   const choices = useSymptomChoices(openedLog, context);
-  const form = useDayLogForm(openedLog, choices.customSymptoms);
+  const defaultFlow = getDefaultFlow(useCycleHistory(), date);
+  const form = useDayLogForm(
+    storedLog ? openedLog : { ...openedLog, flow: defaultFlow },
+    choices.customSymptoms,
+  );
   const updateDayLog = useUpdateDayLog(date);
   const { stage, gestation } = context;
   const isCurrentStage = stage === getLogContext(pregnancies, today).stage;
