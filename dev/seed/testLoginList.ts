@@ -2,7 +2,7 @@ export const TEST_LOGINS = [
   { name: 'baby', description: 'Three months of care, premium' },
   { name: 'partner', description: 'A caregiver of the same baby' },
   { name: 'pregnant', description: 'A pregnancy in progress' },
-  { name: 'cycle', description: 'Cycle tracking' },
+  { name: 'cycle', description: 'Eight cycles, with premium' },
   { name: 'new', description: 'No data; starts at onboarding' },
 ] as const;
 

@@ -46,8 +46,11 @@ async function seedPregnancy({ context, pushRecords }: SeedAccount) {
   await pushRecords({ mode: 'pregnant' }, [...changes, ...wellnessChanges]);
 }
 
-async function seedCycle({ context, pushRecords }: SeedAccount) {
+async function seedCycle(server: SeedServer, { context, pushRecords, isNew, userId }: SeedAccount) {
   await pushRecords({ mode: 'cycle' }, generateCycle(context));
+  if (isNew) {
+    await server.admin.grantPremium(userId, PREMIUM_DAYS);
+  }
 }
 
 /** Creates the test logins and their sample data. Running it again changes nothing. */
@@ -56,7 +59,7 @@ export async function seedTestLogins(server: SeedServer, domain?: string): Promi
     openSeedAccount(server, getTestLoginEmail(name, domain), DEFAULT_SEED);
   await seedFamily(server, await openAccount('baby'), await openAccount('partner'));
   await seedPregnancy(await openAccount('pregnant'));
-  await seedCycle(await openAccount('cycle'));
+  await seedCycle(server, await openAccount('cycle'));
   await openAccount('new');
 }
 
