@@ -21,6 +21,8 @@ export class AuthorizedClient implements ApiClient {
   readonly http: AxiosInstance;
   /** Emits when the server refuses the refresh token. */
   readonly expiry = new Emitter();
+  /** Emits instead of `expiry` when the server reports that the account was deleted. */
+  readonly accountDeletion = new Emitter();
   private credentials?: Credentials;
   private activeRefresh?: Promise<void>;
   private refreshController?: AbortController;
@@ -126,7 +128,7 @@ export class AuthorizedClient implements ApiClient {
       }
       if (refused === this.credentials) {
         this.credentials = undefined;
-        this.expiry.emit();
+        (code === 'account_deleted' ? this.accountDeletion : this.expiry).emit();
       }
     }
   }

@@ -98,8 +98,7 @@ export function createSessionStore(
 
   async function signOut(): Promise<void> {
     const refreshToken = await enqueueTransition(async () => {
-      // Deleting the account expires the sign-in, which can happen just before this call.
-      const userId = (session ?? client.getCredentials() ?? expiredUser)?.userId;
+      const userId = (session ?? client.getCredentials())?.userId;
       await closeSession();
       const credentials = client.getCredentials();
       try {
@@ -135,5 +134,6 @@ export function createSessionStore(
   }
 
   client.expiry.subscribe(() => void enqueueTransition(expireSession));
+  client.accountDeletion.subscribe(() => void signOut().catch(noop));
   return store;
 }

@@ -44,7 +44,7 @@ export async function deleteAccount(
       await (scope.ownerId === userId ? purgeBabyScope(scope) : anonymizeRecords(scope, userId));
     }
   }
-  // The user's scope, sessions, memberships, entitlement and purchases cascade.
+  // The user's scope, memberships, entitlement and purchases cascade, and sessions lose their user.
   for (const { email } of await orm.delete(accounts).where(eq(accounts.id, userId)).returning()) {
     await deleteSignInCode(transaction, authSecret, email);
   }

@@ -71,13 +71,9 @@ export function createAuthRouter(context: ServerContext): Router {
 
   router.post('/auth/refresh', readJsonBody(), async (request, response) => {
     const { refreshToken } = parseInput(refreshTokenRequestSchema, request.body);
-    const tokens = await database.runTransaction((transaction) =>
-      refreshSession(transaction, refreshToken),
+    response.json(
+      await database.runTransaction((transaction) => refreshSession(transaction, refreshToken)),
     );
-    if (!tokens) {
-      throw new HttpError(401, 'invalid_refresh_token', 'refreshToken is expired or revoked');
-    }
-    response.json(tokens);
   });
 
   router.post('/auth/logout', readJsonBody(), async (request, response) => {

@@ -3,6 +3,7 @@ import { addMilliseconds, DAY_MS, MINUTE_MS, type TokenPair } from '@moonwren/co
 import { and, eq, gt, inArray, ne, sql } from 'drizzle-orm';
 import { defineStatement, type Database, type Orm, type Transaction } from '../database/database';
 import { sessions, tokenPairs } from '../database/tables';
+import { HttpError } from '../http/errors';
 
 const TOKEN_BYTE_COUNT = 32;
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
@@ -67,7 +68,7 @@ export async function startSession(transaction: Transaction, userId: string): Pr
 export async function refreshSession(
   transaction: Transaction,
   refreshToken: string,
-): Promise<TokenPair | undefined> {
+): Promise<TokenPair> {
   const { orm, now } = transaction;
   const refreshHash = hashToken(refreshToken);
   const [session] = await orm
@@ -79,7 +80,10 @@ export async function refreshSession(
     .returning();
   // A concurrent refresh may have revoked the token while the update waited for the row lock.
   if (!session || (await selectSessionId(orm, refreshHash)).length === 0) {
-    return undefined;
+    throw new HttpError(401, 'invalid_refresh_token', 'refreshToken is expired or revoked');
+  }
+  if (session.userId === null) {
+    throw new HttpError(401, 'account_deleted', 'The account of refreshToken was deleted');
   }
   await orm
     .delete(tokenPairs)
@@ -107,5 +111,5 @@ export async function findUserIdByAccessToken(
     accessHash: hashToken(accessToken),
     now: getNow(),
   });
-  return session?.userId;
+  return session?.userId ?? undefined;
 }

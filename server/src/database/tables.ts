@@ -47,9 +47,8 @@ export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => accounts.id, CASCADE),
+    /** Null once the account is deleted. The row stays, so that its device can be told. */
+    userId: uuid().references(() => accounts.id, { onDelete: 'set null' }),
     expiresAt: instant().notNull(),
   },
   (table) => [index('sessions_user_index').on(table.userId)],

@@ -52,7 +52,7 @@ test("no table holds the user's id, email or name afterwards", async () => {
   }
   expect(await findTablesContaining(server.database, ownBaby.record.id)).toEqual(['scopes']);
   expectError(await user.request('GET', '/sync/pull'), 401, 'unauthorized');
-  expect((await user.request('POST', '/auth/refresh', user.tokens)).status).toBe(401);
+  expectError(await user.request('POST', '/auth/refresh', user.tokens), 401, 'account_deleted');
   const code = server.mailbox.getLatestCode(user.email);
   expect((await user.request('POST', '/auth/verify', { email: user.email, code })).status).toBe(
     401,
