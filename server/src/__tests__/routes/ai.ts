@@ -14,7 +14,11 @@ export const rows = [
     }),
     expected: createStatusTable(403, { owner: 200 }),
   },
-  { route: 'POST /ai/patterns', expected: createStatusTable(403, { owner: 200 }) },
+  {
+    route: 'POST /ai/patterns',
+    createRequest: () => ({ body: { date: '2026-01-01' } }),
+    expected: createStatusTable(403, { owner: 200 }),
+  },
   {
     route: 'DELETE /ai/threads/:id',
     createRequest: () => ({ path: `/ai/threads/${createRecordId()}` }),
