@@ -1,1 +1,3 @@
+export * from './comparison';
+export * from './files';
 export * from './schemas';

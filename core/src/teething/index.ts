@@ -1,1 +1,3 @@
+export * from './eruptions';
 export * from './schemas';
+export * from './teeth';
