@@ -3,6 +3,7 @@ import { createAiRouter } from '../ai/routes';
 import { createAuthRouter } from '../auth/routes';
 import { createBillingRouter } from '../billing/routes';
 import { createHealthRouter } from '../health/routes';
+import { createPhotosRouter } from '../photos/routes';
 import { createSharingRouter } from '../sharing/routes';
 import { createSyncRouter } from '../sync/routes';
 
@@ -12,6 +13,7 @@ export const PUBLIC_ROUTERS = [createHealthRouter, createAuthRouter];
 export const AUTHENTICATED_ROUTERS = [
   createSyncRouter,
   createSharingRouter,
+  createPhotosRouter,
   createBillingRouter,
   createAiRouter,
   createAccountRouter,
