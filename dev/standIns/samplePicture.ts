@@ -1,6 +1,15 @@
 /** Consecutive variants get well-separated hues. */
 const GOLDEN_ANGLE_DEGREES = 137.5;
 const MAX_TILT_DEGREES = 16;
+/** The number of spots on the cheek, by variant: a rash that fades over variants 2 to 4. */
+const RASH_SPOT_COUNTS = [0, 0, 22, 12, 4];
+
+function drawRash(spotCount: number): string {
+  return Array.from({ length: spotCount }, (_, index) => {
+    const transform = `rotate(${index * GOLDEN_ANGLE_DEGREES} 535 485)`;
+    return `<circle cx="${535 + 9 * Math.sqrt(index)}" cy="485" r="${4 + (index % 3)}" fill="#c9524a" transform="${transform}"/>`;
+  }).join('');
+}
 
 /** Returns a 900x1200 SVG of a swaddled baby on a blanket. Each `variant` has its own colors. */
 export function drawSamplePicture(variant: number): string {
@@ -29,6 +38,7 @@ export function drawSamplePicture(variant: number): string {
     </g>
     <circle cx="355" cy="478" r="28" fill="#e39a86"/>
     <circle cx="545" cy="478" r="28" fill="#e39a86"/>
+    ${drawRash(RASH_SPOT_COUNTS[variant] ?? 0)}
     <path d="M358 420q30 26 60 0M482 420q30 26 60 0M428 505q22 18 44 0M452 274q-34 34 0 52q24 4 20-18"
       fill="none" stroke="#6b4632" stroke-width="9" stroke-linecap="round"/>
   </g>

@@ -1,12 +1,14 @@
 import Camera from 'lucide-react-native/icons/camera';
 import type { EventPresentations } from '@screens/entries/types';
+import { formatPhotoTitle } from './formatPhoto';
+import { PhotoForm } from './PhotoForm';
 
 export const photosPresentations: EventPresentations<'photo'> = {
   photo: {
     icon: Camera,
     category: 'health',
-    getTitle: (event) => event.type,
+    getTitle: formatPhotoTitle,
     getSummary: () => undefined,
-    Form: () => null,
+    Form: PhotoForm,
   },
 };
