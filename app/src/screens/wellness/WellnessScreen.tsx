@@ -5,7 +5,8 @@ import { useRecord } from '@hooks/useRecords';
 import type { RouteProps } from '@navigation/types';
 import { VitaminReminderPanel } from './components/PreferenceControls';
 import { useWellnessPreferences } from './hooks/useWellnessPreferences';
-import { TIMER_ROUTES, WELLNESS_STYLES } from './presentations';
+import { WELLNESS_STYLES } from './presentations';
+import { TIMER_ROUTES } from './timerRoutes';
 
 export function WellnessScreen({ navigation, route }: RouteProps<'Wellness'>) {
   const { t } = useTranslation('wellness');

@@ -7,7 +7,8 @@ import { ActionButton, Row } from '@components/ui';
 import { SIZE, SPACE } from '@theme/metrics';
 import { TrackerTile } from './components/TrackerTile';
 import { useWellnessPreferences } from './hooks/useWellnessPreferences';
-import { TIMER_ROUTES, WELLNESS_STYLES } from './presentations';
+import { WELLNESS_STYLES } from './presentations';
+import { TIMER_ROUTES } from './timerRoutes';
 
 /** The tiles above the timers' buttons. */
 const LEADING_TILE_COUNT = 4;

@@ -5,7 +5,8 @@ import { TimerBarRow } from '@components/TimerBarRow';
 import { useActivePregnancy } from '@screens/pregnancy/hooks/useActivePregnancy';
 import { useEventActions } from './hooks/useEventActions';
 import { usePregnancyEvents } from './hooks/usePregnancyEvents';
-import { TIMER_ROUTES, WELLNESS_STYLES } from './presentations';
+import { WELLNESS_STYLES } from './presentations';
+import { TIMER_ROUTES } from './timerRoutes';
 
 export function WellnessTimerBar() {
   const { t } = useTranslation('wellness');

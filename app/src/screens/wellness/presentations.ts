@@ -27,5 +27,3 @@ export const WELLNESS_STYLES: Record<PregnancyEventType, { icon: LucideIcon; acc
   contraction: { icon: Timer, accent: 'pump' },
   question: { icon: MessageCircleQuestionMark, accent: 'brand' },
 };
-
-export const TIMER_ROUTES = { kick_count: 'KickCounter', contraction: 'ContractionTimer' } as const;

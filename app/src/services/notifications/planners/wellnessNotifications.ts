@@ -11,7 +11,7 @@ import { formatClockTime } from '@i18n/formatTime';
 import { i18n } from '@i18n/i18n';
 import { createRouteData } from '@navigation/notificationRoute';
 import type { LocalNotification } from '@platform/notifications';
-import { TIMER_ROUTES } from '@screens/wellness/presentations';
+import { TIMER_ROUTES } from '@screens/wellness/timerRoutes';
 import { readUser } from '../../currentUser';
 import type { UserSession } from '../../types';
 import type { NotificationPlanner } from '../types';
