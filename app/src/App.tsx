@@ -12,6 +12,7 @@ import { i18n } from '@i18n/i18n';
 import { AppNavigation } from '@navigation/AppNavigation';
 import type { Platform } from '@platform/types';
 import { getAppServices } from '@services/appServices';
+import { WindowWidthProvider } from '@theme/WindowWidthContext';
 
 function SessionContent() {
   const { status, session, restoreSession } = useSessionState((state) => state);
@@ -47,9 +48,11 @@ export function App({ platform }: { platform: Platform }) {
       <QueryClientProvider client={services.queryClient}>
         <I18nextProvider i18n={i18n}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <PaletteProvider>
-              <SessionContent />
-            </PaletteProvider>
+            <WindowWidthProvider>
+              <PaletteProvider>
+                <SessionContent />
+              </PaletteProvider>
+            </WindowWidthProvider>
           </SafeAreaProvider>
         </I18nextProvider>
       </QueryClientProvider>

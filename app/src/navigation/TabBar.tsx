@@ -18,6 +18,7 @@ import { WellnessTimerBar } from '@screens/wellness/WellnessTimerBar';
 import { getEmphasisColors } from '@theme/emphasis';
 import { CORNER, SIZE, SPACE } from '@theme/metrics';
 import { createThemedStyles, usePalette } from '@theme/PaletteContext';
+import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { rootNavigation } from './rootNavigation';
 
 const TAB_ICONS = {
@@ -28,8 +29,6 @@ const TAB_ICONS = {
   More: Ellipsis,
 } satisfies Record<string, LucideIcon>;
 type TabName = keyof typeof TAB_ICONS;
-
-const MAX_LABEL_FONT_SCALE = 1.15;
 
 function TabButton({
   name,
@@ -61,7 +60,7 @@ function TabButton({
       <Typography
         variant={isSelected ? 'smallLabel' : 'small'}
         tone={tone}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {t(`tabs.${name}`)}
       </Typography>
     </Touchable>

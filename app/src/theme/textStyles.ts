@@ -8,6 +8,8 @@ export const FONT = {
 
 export const BODY_FONT_SIZE = 17;
 export const MIN_FONT_SIZE = 13;
+/** Text in a bar that does not scroll scales less, so that the content keeps its room. */
+export const MAX_BAR_FONT_SCALE = 1.15;
 
 export const TEXT_STYLES = StyleSheet.create({
   timer: { fontFamily: FONT.bold, fontSize: 56, lineHeight: 64, fontVariant: ['tabular-nums'] },

@@ -5,6 +5,7 @@ import { getEmphasisColors, type Emphasis } from '@theme/emphasis';
 import { CORNER, SIZE, SPACE } from '@theme/metrics';
 import { getToneColor, type Accent } from '@theme/palette';
 import { usePalette } from '@theme/PaletteContext';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import { Glyph } from './Glyph';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
@@ -34,13 +35,14 @@ export function ActionButton({
   ...props
 }: ActionButtonProps) {
   const palette = usePalette();
+  const fillStyle = useHasLargeText() ? styles.largeTextFill : styles.fill;
   const { tone, ...colors } = getEmphasisColors(palette, accent, emphasis);
   return (
     <Touchable
       aria-busy={isBusy}
       {...props}
       onPress={isBusy ? noop : props.onPress}
-      style={[styles.button, main && styles.main, fill && styles.fill, colors, style]}>
+      style={[styles.button, main && styles.main, fill && fillStyle, colors, style]}>
       {isBusy ? (
         <ActivityIndicator aria-hidden color={getToneColor(palette, tone)} />
       ) : (
@@ -61,6 +63,7 @@ const styles = StyleSheet.create({
     gap: SPACE.small,
     minHeight: SIZE.target,
     minWidth: SIZE.target,
+    maxWidth: '100%',
     paddingHorizontal: SPACE.medium,
     paddingVertical: SPACE.tiny,
     borderRadius: CORNER.control,
@@ -68,4 +71,5 @@ const styles = StyleSheet.create({
   },
   main: { minHeight: SIZE.mainButton },
   fill: { flex: 1, paddingHorizontal: SPACE.tiny },
+  largeTextFill: { flexGrow: 1, paddingHorizontal: SPACE.small },
 });

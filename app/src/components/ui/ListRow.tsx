@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '@theme/metrics';
 import type { Accent } from '@theme/palette';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import { Glyph, GlyphBadge } from './Glyph';
 import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
@@ -33,9 +34,11 @@ export function ListRow({
   action,
   children,
 }: ListRowProps) {
+  const hasLargeText = useHasLargeText();
+  const contentStyle = [styles.content, hasLargeText && styles.largeTextContent];
   const content = (
     <>
-      {icon && <GlyphBadge icon={icon} accent={accent} />}
+      {icon && !hasLargeText && <GlyphBadge icon={icon} accent={accent} />}
       <Column gap="none" fill>
         <Typography variant="strong">{title}</Typography>
         {summary ? (
@@ -46,7 +49,7 @@ export function ListRow({
         {children}
       </Column>
       {value ? (
-        <Typography variant="detail" tone="textSoft" align="right" style={styles.value}>
+        <Typography variant="detail" tone="textSoft" style={!hasLargeText && styles.value}>
           {value}
         </Typography>
       ) : null}
@@ -54,13 +57,13 @@ export function ListRow({
     </>
   );
   return (
-    <Row>
+    <Row style={hasLargeText && Boolean(action) && styles.largeTextActionRow}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
+        <Touchable onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {action}
     </Row>
@@ -76,5 +79,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.mainButton,
     paddingVertical: SPACE.medium,
   },
-  value: { maxWidth: '40%' },
+  largeTextActionRow: { rowGap: 0, paddingBottom: SPACE.medium },
+  largeTextContent: { flexWrap: 'wrap', rowGap: 0, minWidth: '65%' },
+  value: { maxWidth: '40%', textAlign: 'right' },
 });

@@ -7,6 +7,7 @@ import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '@theme/metrics';
 import { createThemedStyles } from '@theme/PaletteContext';
+import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { GlyphButton } from './GlyphButton';
 import { Column, Row } from './Layout';
 import { useToastClearance } from './ToastView';
@@ -46,11 +47,19 @@ function TitleBar({ title, subtitle, kind, accessory }: TitleBarProps) {
         />
       )}
       <Column gap="none" fill>
-        <Typography variant="title" role="heading" numberOfLines={2}>
+        <Typography
+          variant="title"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {title}
         </Typography>
         {subtitle ? (
-          <Typography variant="detail" tone="textSoft" numberOfLines={1}>
+          <Typography
+            variant="detail"
+            tone="textSoft"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {subtitle}
           </Typography>
         ) : null}

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { SyncStatusLine } from '@components/SyncStatusLine';
 import { Column, Glyph, Row, Touchable, Typography } from '@components/ui';
 import { useBabies } from '@hooks/useBabies';
-import { useIsCompactWindow } from '@hooks/useIsCompactWindow';
+import { useIsCompactWindow } from '@theme/WindowWidthContext';
 import { useCurrentDate } from '@hooks/useNow';
 import { formatCalendarDate } from '@i18n/formatTime';
+import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { BabySwitcherSheet } from './BabySwitcherSheet';
 
 interface ModeTodayHeaderProps {
@@ -25,11 +26,14 @@ export function ModeTodayHeader({ title: fullTitle, shortTitle }: ModeTodayHeade
   const title = useIsCompactWindow() || hasBabies ? shortTitle : fullTitle;
   const heading = (
     <>
-      <Typography variant="detail" tone="textSoft">
+      <Typography variant="detail" tone="textSoft" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {formatCalendarDate(today, 'long')}
       </Typography>
-      <Row gap="tiny">
-        <Typography variant="title" role={hasBabies ? undefined : 'heading'}>
+      <Row gap="tiny" wrap={false}>
+        <Typography
+          variant="title"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          role={hasBabies ? undefined : 'heading'}>
           {title}
         </Typography>
         {hasBabies && <Glyph icon={ChevronDown} />}

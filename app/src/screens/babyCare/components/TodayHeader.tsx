@@ -10,6 +10,7 @@ import { formatAge } from '@i18n/formatDuration';
 import { BabySwitcherSheet } from '@screens/babies/BabySwitcherSheet';
 import { BabyAvatar } from '@screens/babies/components/BabyAvatar';
 import { SPACE } from '@theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 
 export function TodayHeader({ baby: { name, birthDate } }: { baby: Baby }) {
   const { t } = useTranslation('babies');
@@ -23,13 +24,16 @@ export function TodayHeader({ baby: { name, birthDate } }: { baby: Baby }) {
         style={styles.baby}>
         <BabyAvatar name={name} />
         <Column gap="none" fill>
-          <Row gap="tiny">
-            <Typography variant="title" numberOfLines={1}>
+          <Row gap="tiny" wrap={false}>
+            <Typography
+              variant="title"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {name}
             </Typography>
             <Glyph icon={ChevronDown} />
           </Row>
-          <Typography variant="detail" tone="textSoft">
+          <Typography variant="detail" tone="textSoft" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {age}
           </Typography>
         </Column>

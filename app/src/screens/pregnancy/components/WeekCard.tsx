@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Column, Glyph, Panel, RingMeter, Row, Typography } from '@components/ui';
-import { useIsCompactWindow } from '@hooks/useIsCompactWindow';
+import { useIsCompactWindow } from '@theme/WindowWidthContext';
 import { useCurrentDate } from '@hooks/useNow';
 import { joinDetails } from '@i18n/joinDetails';
 import {
