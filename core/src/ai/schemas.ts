@@ -48,9 +48,9 @@ export const chatMessages = defineCollection({
 export const questionSchema = createTextSchema(QUESTION_MAX_LENGTH).trim().min(1);
 
 /** `date` is the device's local date. */
-export const patternsRequestSchema = z.object({ date: dateSchema.optional() });
+export const patternsRequestSchema = z.object({ date: dateSchema });
 
-export const chatRequestSchema = patternsRequestSchema.extend({
+export const chatRequestSchema = patternsRequestSchema.partial().extend({
   threadId: idSchema.default(createRecordId),
   /** The question's id and the request's idempotency key. */
   messageId: idSchema.default(createRecordId),

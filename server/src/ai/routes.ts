@@ -51,7 +51,7 @@ export function createAiRouter(context: ServerContext): Router {
 
   router.post('/ai/patterns', checkPremium, readJsonBody(), async (request, response) => {
     const userId = getUserId(response);
-    const { date } = parseInput(patternsRequestSchema, request.body ?? {});
+    const { date } = parseInput(patternsRequestSchema, request.body);
     const today = resolveToday(date, database.getNow());
     const summary = await coalescePatterns([userId, today], () =>
       summarizePatterns(requireLanguageModel(context), userId, today),

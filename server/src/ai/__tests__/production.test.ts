@@ -11,7 +11,11 @@ const production = setUpProduction();
 test('without LLM_BASE_URL both routes answer 503', async () => {
   const { owner } = await createFamily(await production.startInstance());
   expectError(await owner.request('POST', '/ai/chat', QUESTION), 503, 'model_not_configured');
-  expectError(await owner.request('POST', '/ai/patterns'), 503, 'model_not_configured');
+  expectError(
+    await owner.request('POST', '/ai/patterns', { date: '2026-01-01' }),
+    503,
+    'model_not_configured',
+  );
 });
 
 test('the LLM settings reach the model, and a failure is logged without content', async () => {
