@@ -3,6 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { EmptyView, GlyphButton, LoadingView, Screen } from '@components/ui';
 import { useRecord } from '@hooks/useRecords';
 import { useSession } from '@hooks/useServices';
@@ -15,13 +16,19 @@ import { useDeleteThread } from './hooks/useDeleteThread';
 import { useQuestion, type QuestionOptions } from './hooks/useQuestion';
 import { useThreadMessages } from './hooks/useThreadMessages';
 
+/** Below this window height, a pinned disclaimer would leave the messages no room above the keyboard. */
+const MIN_PINNED_DISCLAIMER_HEIGHT = 640;
+
 function Chat(props: QuestionOptions) {
   const { t } = useTranslation('ai');
   const thread = useRecord('chatThreads', props.threadId);
   const messages = useThreadMessages(thread);
   const question = useQuestion(props);
   const confirmDeletion = useDeleteThread(props.threadId);
-  const hasMessages = messages.length > 0 || question.isPending;
+  const hasMessages = messages.length > 0 || question.sentText !== undefined;
+  const { height, fontScale } = useWindowDimensions();
+  const isDisclaimerPinned = height / fontScale >= MIN_PINNED_DISCLAIMER_HEIGHT;
+  const scrollingHeader = isDisclaimerPinned ? undefined : <Disclaimer />;
 
   const deleteButton = (thread || question.hasDraft) && (
     <GlyphButton
@@ -44,16 +51,16 @@ function Chat(props: QuestionOptions) {
     <Screen
       title={t('title')}
       accessory={deleteButton}
-      header={<Disclaimer />}
+      header={isDisclaimerPinned && <Disclaimer />}
       footer={<Composer question={question} />}
       scrollable={!hasMessages}>
       {hasMessages ? (
-        <MessageList
-          messages={messages}
-          pendingQuestion={question.isPending ? question.text.trim() : undefined}
-        />
+        <MessageList messages={messages} question={question} header={scrollingHeader} />
       ) : (
-        placeholder
+        <>
+          {scrollingHeader}
+          {placeholder}
+        </>
       )}
     </Screen>
   );

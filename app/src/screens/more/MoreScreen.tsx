@@ -24,6 +24,8 @@ export function MoreScreen() {
   const runWithPremium = useRunWithPremium();
   const premiumLabel = useHasPremium() ? undefined : t('premium');
   const hasPastPregnancy = useRecords('pregnancies').some(({ status }) => status !== 'active');
+  const hasChats = useRecords('chatThreads').length > 0;
+  const openChats = () => navigate('ChatThreads');
   return (
     <Screen kind="tab" title={t('common:tabs.More')} subtitle={joinDetails(displayName, email)}>
       <ModeSwitcher />
@@ -34,7 +36,8 @@ export function MoreScreen() {
           accent="sleep"
           title={t('askAi')}
           value={premiumLabel}
-          onPress={() => runWithPremium(() => navigate('ChatThreads'))}
+          // Existing chats can be read and deleted after premium lapses.
+          onPress={hasChats ? openChats : () => runWithPremium(openChats)}
         />
         <ListRow
           icon={Share}

@@ -2,11 +2,10 @@ import { QUESTION_MAX_LENGTH, questionSchema } from '@moonwren/core';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, GlyphButton, Notice, Row, TextBox, Typography } from '@components/ui';
+import { Column, GlyphButton, Row, TextBox, Typography } from '@components/ui';
 import { useIsOffline } from '@hooks/useIsOffline';
 import { i18n } from '@i18n/i18n';
 import { SIZE } from '@theme/metrics';
-import { describeAiFailure } from '../describeAiFailure';
 import type { Question } from '../hooks/useQuestion';
 import { OfflineNotice } from './OfflineNotice';
 
@@ -23,8 +22,8 @@ function getValidationMessage(text: string): string | undefined {
 }
 
 export function Composer({ question }: { question: Question }) {
-  const { t } = useTranslation(['ai', 'common']);
-  const { isPending, error, updateText, submitQuestion } = question;
+  const { t } = useTranslation('ai');
+  const { isPending, updateText, submitQuestion } = question;
   const isOffline = useIsOffline();
   const isDisabled = isOffline || isPending;
   const text = isPending ? '' : question.text;
@@ -32,15 +31,7 @@ export function Composer({ question }: { question: Question }) {
   return (
     <>
       {isOffline && <OfflineNotice />}
-      {error && !isOffline && (
-        <Notice
-          accent="warning"
-          title={describeAiFailure(error)}
-          message={t('failure.questionKept')}
-          action={{ label: t('common:retry'), onPress: submitQuestion }}
-        />
-      )}
-      <Row align="flex-end">
+      <Row align="stretch">
         <Column fill>
           <TextBox
             multiline
@@ -74,5 +65,5 @@ export function Composer({ question }: { question: Question }) {
 
 const styles = StyleSheet.create({
   input: { maxHeight: MAX_INPUT_HEIGHT },
-  sendButton: { width: SIZE.mainButton, height: SIZE.mainButton },
+  sendButton: { width: SIZE.mainButton, height: 'auto' },
 });

@@ -4,7 +4,7 @@ import { CORNER, SIZE, SPACE } from '@theme/metrics';
 import { createThemedStyles } from '@theme/PaletteContext';
 import { FONT, TEXT_STYLES } from '@theme/textStyles';
 
-const parser = MarkdownIt();
+const parser = MarkdownIt({ html: false });
 
 /** A model's output is untrusted: an image is dropped and a link is reduced to its text. */
 const RULES: RenderRules = {
@@ -38,6 +38,7 @@ const useStyles = createThemedStyles((palette) => {
   return {
     body: { ...TEXT_STYLES.body, color: palette.text, gap: SPACE.small },
     paragraph: {},
+    link: {},
     heading1: heading,
     heading2: heading,
     heading3: heading,

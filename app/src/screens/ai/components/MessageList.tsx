@@ -1,60 +1,73 @@
 import type { ChatMessage } from '@moonwren/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Panel, Typography } from '@components/ui';
+import { Notice, Panel, Typography } from '@components/ui';
 import { CORNER, SPACE } from '@theme/metrics';
 import { createThemedStyles } from '@theme/PaletteContext';
+import { describeAiFailure } from '../describeAiFailure';
+import type { Question } from '../hooks/useQuestion';
 import { MarkdownText } from './MarkdownText';
 import { WaitingIndicator } from './WaitingIndicator';
 
-/** An answer has no `text` while it is pending. */
-type MessageItem = Pick<ChatMessage, 'role'> & { text?: string };
+type MessageItem = Pick<ChatMessage, 'role' | 'text'>;
 
 interface MessageListProps {
   messages: readonly ChatMessage[];
-  pendingQuestion?: string;
+  question: Question;
+  header?: ReactElement;
 }
 
 function MessageBubble({ role, text }: MessageItem) {
-  const { t } = useTranslation('ai', { keyPrefix: 'chat' });
+  const { t } = useTranslation('ai');
   const styles = useStyles();
-  if (role === 'user') {
-    return (
-      <View style={[styles.message, styles.question]}>
-        <Typography selectable>{text}</Typography>
-      </View>
-    );
-  }
-  return text === undefined ? (
-    <Panel style={[styles.message, styles.pendingAnswer]}>
-      <WaitingIndicator message={t('waiting')} />
-    </Panel>
+  return role === 'user' ? (
+    <View style={[styles.item, styles.question]}>
+      <Typography selectable>{text}</Typography>
+    </View>
   ) : (
-    <Panel role="article" aria-label={t('answer')} style={styles.message}>
+    <Panel role="article" aria-label={t('chat.answer')} style={styles.item}>
       <MarkdownText text={text} />
     </Panel>
   );
 }
 
-/** Scrolls to the latest question, so that a long answer is read from its start. */
-export function MessageList({ messages, pendingQuestion }: MessageListProps) {
+function RequestStatus({ question: { error, submitQuestion } }: { question: Question }) {
+  const { t } = useTranslation(['ai', 'common']);
+  const styles = useStyles();
+  return error ? (
+    <Notice
+      accent="warning"
+      title={describeAiFailure(error)}
+      message={t('failure.questionKept')}
+      action={{ label: t('common:retry'), onPress: submitQuestion }}
+    />
+  ) : (
+    <Panel style={styles.pendingAnswer}>
+      <WaitingIndicator message={t('chat.waiting')} />
+    </Panel>
+  );
+}
+
+/** Scrolls to the request's status, or else to the latest question so that its answer starts in view. */
+export function MessageList({ messages, question, header }: MessageListProps) {
+  const { sentText, error } = question;
+  const styles = useStyles();
   const listRef = useRef<FlashListRef<MessageItem>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const items = useMemo<readonly MessageItem[]>(
-    () =>
-      pendingQuestion === undefined
-        ? messages
-        : [...messages, { role: 'user', text: pendingQuestion }, { role: 'assistant' }],
-    [messages, pendingQuestion],
+    () => (sentText === undefined ? messages : [...messages, { role: 'user', text: sentText }]),
+    [messages, sentText],
   );
   const questionIndex = items.map(({ role }) => role).lastIndexOf('user');
   useEffect(() => {
-    if (isLoaded && questionIndex > 0) {
+    if (isLoaded && sentText !== undefined) {
+      listRef.current?.scrollToEnd({ animated: false });
+    } else if (isLoaded) {
       void listRef.current?.scrollToIndex({ index: questionIndex, animated: false });
     }
-  }, [isLoaded, questionIndex, messages.length]);
+  }, [isLoaded, questionIndex, sentText, error]);
 
   return (
     <FlashList
@@ -62,16 +75,20 @@ export function MessageList({ messages, pendingQuestion }: MessageListProps) {
       data={items}
       renderItem={({ item }) => <MessageBubble role={item.role} text={item.text} />}
       getItemType={({ role }) => role}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.item}
+      ListFooterComponent={sentText === undefined ? null : <RequestStatus question={question} />}
       onLoad={() => setIsLoaded(true)}
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="interactive"
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       tabIndex={0}
     />
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  message: { marginBottom: SPACE.medium },
+  item: { marginBottom: SPACE.medium },
   question: {
     alignSelf: 'flex-end',
     maxWidth: '85%',

@@ -83,6 +83,8 @@ export function useQuestion({ threadId, prefill, onThreadReplaced }: QuestionOpt
   return {
     text,
     hasDraft: draft !== undefined,
+    /** The text of a question whose request is pending or has failed. */
+    sentText: request?.variables?.text.trim(),
     isPending: request?.status === 'pending',
     error: request?.error,
     updateText,
