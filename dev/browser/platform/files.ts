@@ -42,7 +42,8 @@ export const documents: Documents = {
     return files.map((file) => ({
       name: file.name,
       sizeBytes: file.size,
-      readText: () => file.text(),
+      // Chromium's `file.text()` also decodes UTF-16, which a phone does not.
+      readText: async () => new TextDecoder().decode(await file.arrayBuffer()),
     }));
   },
 };

@@ -1,5 +1,11 @@
-import { readFile } from '@dr.pogodin/react-native-fs';
-import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
+import { readFile, stat, unlink } from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import type { Documents } from '../files';
 import { toReadablePath } from './fileUri';
@@ -16,16 +22,30 @@ const CSV_TYPES = [
   Platform.OS === 'android' ? ANDROID_CSV_ALIASES : [],
 ].flat();
 
+/** `stat` needs a file path. The copy is streamed natively, so a huge file is never in memory. */
+async function measureSizeBytes(uri: string): Promise<number> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'import.csv' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  const path = toReadablePath(copy.localUri);
+  const { size } = await stat(path).finally(() => unlink(path));
+  return size;
+}
+
 export const documents: Documents = {
   async pickCsvFiles() {
     try {
       const pickedFiles = await pick({ type: CSV_TYPES, allowMultiSelection: true });
       // An Android document provider may omit the name and the size.
-      return pickedFiles.map(({ name, size, uri }) => ({
-        name: name ?? '',
-        sizeBytes: size ?? 0,
-        readText: () => readFile(toReadablePath(uri), 'utf8'),
-      }));
+      return await Promise.all(
+        pickedFiles.map(async ({ name, size, uri }) => ({
+          name: name ?? '',
+          sizeBytes: size || (Platform.OS === 'android' ? await measureSizeBytes(uri) : 0),
+          readText: () => readFile(toReadablePath(uri), 'utf8'),
+        })),
+      );
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return [];
       throw error;

@@ -2,7 +2,8 @@ import { NativeModules, Platform } from 'react-native';
 import { disk } from './nativeModules/fileSystem';
 
 const pick = jest.fn();
-NativeModules.RNDocumentPicker = { pick };
+const keepLocalCopy = jest.fn();
+NativeModules.RNDocumentPicker = { pick, keepLocalCopy };
 const { documents } = jest.requireActual('../documents');
 
 const { uri, path, type } = Platform.select({
@@ -28,6 +29,19 @@ test('reads a picked file as UTF-8', async () => {
     allowMultiSelection: true,
     type: expect.arrayContaining([type]),
   });
+});
+
+test.each([null, 0])('only Android measures a file of reported size %s', async (size) => {
+  const isAndroid = Platform.OS === 'android';
+  disk.set('/cache/copy/import.csv', 'Łucja,🍼');
+  pick.mockResolvedValue([{ uri, type, name: null, size }]);
+  keepLocalCopy.mockResolvedValue([
+    { status: 'success', sourceUri: uri, localUri: 'file:///cache/copy/import.csv' },
+  ]);
+  expect(await documents.pickCsvFiles()).toMatchObject([
+    { name: '', sizeBytes: isAndroid ? 11 : 0 },
+  ]);
+  expect(disk.has('/cache/copy/import.csv')).toBe(!isAndroid);
 });
 
 test('cancelling resolves with no files', async () => {
