@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
 
-const WORD_SEPARATORS = /[\s_.,()[\]°/-]+/g;
+const WORD_SEPARATORS = /[\s"_.,()[\]°/-]+/g;
 const TRAILING_UNIT = / (ml|fl oz|oz|kg|lbs?|cm|in|c|f|min|minutes|seconds)$/;
 const METRIC_UNITS = ['ml', 'kg', 'cm', 'c'];
 

@@ -1,6 +1,10 @@
+import { capitalize, sortBy } from 'es-toolkit';
 import { RowError } from './errors';
 import { findByKeyword, toKeyword, type Header, type HeaderColumn } from './Header';
 import type { SkipReason, TrackerCsv, TrackerCsvOptions } from './types';
+
+/** Nara Baby names its columns "[Type] Field". */
+const TYPE_PREFIX = /^\[.+\] */;
 
 /** The state that the rows of one file share. */
 export interface FileContext {
@@ -82,6 +86,14 @@ export class TrackerRow {
     const text = this.getText(name);
     if (text !== '') {
       this.details.push(label === undefined ? text : `${label}: ${text}`);
+    }
+  }
+
+  /** Sorted by name, so that the order of the file's columns does not change the note. */
+  keepUnreadColumnsInNote(): void {
+    for (const { title, index } of sortBy(this.listUnreadColumns(), ['key'])) {
+      const label = capitalize(title.replace(TYPE_PREFIX, ''));
+      this.details.push([label, this.cells[index]?.trim()].filter(Boolean).join(': '));
     }
   }
 

@@ -33,6 +33,11 @@ export function splitRows(text: string, delimiter: string, firstLine = 1): CsvRo
   return rows;
 }
 
+/** Removes the spaces before each cell, because a quote opens a cell only as its first character. */
+export function removeCellPadding(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`(^|[${delimiter}]) *((?:"[^"]*")*)`, 'gm'), '$1$2');
+}
+
 /** Returns the non-blank rows below `headerLine`. */
 export function* readDataRows(
   text: string,

@@ -20,8 +20,7 @@ const LAYOUTS = [
   ...nighpLayouts,
   ...glowLayouts,
 ];
-/** A quote opens a cell only directly after the delimiter, so a following space is part of it. */
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 /** The header must be within this many characters and rows of the start. */
 const SEARCH_LENGTH = 16 * 1024;
 const SEARCH_ROW_COUNT = 30;
@@ -36,8 +35,8 @@ interface DetectedLayout {
   header: Header;
   headerLine: number;
   delimiter: string;
-  /** How many of the first rows have the header's cell count, or one less. */
-  alignedRowCount: number;
+  /** The header has a space after a delimiter. */
+  isPadded: boolean;
 }
 
 function listLeadingRows(text: string, delimiter: string) {
@@ -57,8 +56,8 @@ function findLayout(text: string, delimiter: string): DetectedLayout | undefined
       ({ requiredColumns }) => requiredColumns.every((name) => header.hasColumn(name)),
     );
     if (layout) {
-      const alignedRows = rows.filter((row) => [0, 1].includes(cells.length - row.cells.length));
-      return { layout, header, headerLine: line, delimiter, alignedRowCount: alignedRows.length };
+      const isPadded = cells.slice(1).some((cell) => cell.startsWith(' '));
+      return { layout, header, headerLine: line, delimiter, isPadded };
     }
   }
   return undefined;
@@ -91,8 +90,7 @@ function explainUnknownHeader(text: string): TrackerFileError {
 /** Finds the header, below any title rows, and the delimiter. Throws `TrackerFileError`. */
 export function detectLayout(text: string): DetectedLayout {
   const leadingText = text.slice(0, SEARCH_LENGTH);
-  const candidates = DELIMITERS.flatMap((delimiter) => findLayout(leadingText, delimiter) ?? []);
-  const detected = maxBy(candidates, ({ alignedRowCount }) => alignedRowCount);
+  const [detected] = DELIMITERS.flatMap((delimiter) => findLayout(leadingText, delimiter) ?? []);
   if (detected === undefined) {
     throw explainUnknownHeader(leadingText);
   }

@@ -74,10 +74,11 @@ function getContentKey(event: ImportedEvent, start: string, note: string): strin
 export function mapRow(row: TrackerRow, layout: Layout, line: number): ImportedRow[] {
   const mappedEvents = [layout.readEvents(row)].flat();
   const ownNote = layout.readNote?.(row) ?? '';
-  const note = [ownNote, ...row.details].filter(Boolean).join('\n') || undefined;
   const recordId = layout.readRecordId?.(row);
   const start = getWallClockMinute(row, layout);
   row.ignoreColumns(layout.redundantColumns ?? []);
+  row.keepUnreadColumnsInNote();
+  const note = [ownNote, ...row.details].filter(Boolean).join('\n') || undefined;
   return mappedEvents.map((mappedEvent) => {
     const event = omitBy({ ...mappedEvent, note }, isUndefined) as ImportedEvent;
     validateEvent(event);

@@ -51,16 +51,16 @@ const UNIT_SPELLINGS: Record<Quantity, [keyword: RegExp, unit: Unit, factor?: nu
   ],
 };
 
-/** The smallest increment that the app's forms accept in each unit. */
-const TYPED_INCREMENTS: Record<Unit, number> = {
-  ml: 0.1,
-  flOz: 0.01,
-  kg: 0.001,
-  lb: 0.1 / OUNCES_PER_POUND,
-  cm: 0.01,
-  in: 0.001,
-  celsius: 0.01,
-  fahrenheit: 0.1,
+/** How many of the smallest increments that the app's forms accept make one unit. */
+const INCREMENTS_PER_UNIT: Record<Unit, number> = {
+  ml: 10,
+  flOz: 100,
+  kg: 1000,
+  lb: 10 * OUNCES_PER_POUND,
+  cm: 100,
+  in: 1000,
+  celsius: 100,
+  fahrenheit: 10,
 };
 
 const DURATION_UNITS: [keyword: RegExp, unitMs: number][] = [
@@ -92,9 +92,9 @@ function restoreMetricValue(value: number, unit: Unit, quantity: Quantity): numb
   const metricValue = convertToMetric(value, unit);
   const typedValues = [unit, ...UNIT_SYSTEMS.map((units) => getUnit(quantity, units))].map(
     (typedUnit) => {
-      const increment = TYPED_INCREMENTS[typedUnit];
-      const incrementCount = Math.round(convertFromMetric(metricValue, typedUnit) / increment);
-      return convertToMetric(incrementCount * increment, typedUnit);
+      const scale = INCREMENTS_PER_UNIT[typedUnit];
+      const incrementCount = Math.round(convertFromMetric(metricValue, typedUnit) * scale);
+      return convertToMetric(incrementCount / scale, typedUnit);
     },
   );
   return typedValues.find((typed) => toExportedValue(typed, unit) === value) ?? metricValue;

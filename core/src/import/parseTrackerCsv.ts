@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { runPhase, runSteps, visitInSteps, type Steps } from '../export/steps';
 import { UNIT_SYSTEMS } from '../units';
-import { readDataRows, type CsvRow } from './csvRows';
+import { readDataRows, removeCellPadding, type CsvRow } from './csvRows';
 import { detectLayout, REPLACEMENT_CHARACTER } from './detectLayout';
 import { MAX_IMPORT_BYTES, RowError, TrackerFileError } from './errors';
 import { toKeyword, type Header } from './Header';
@@ -76,9 +76,10 @@ export function* parseTrackerCsvInSteps(
   options: TrackerCsvOptions = {},
 ): Steps<TrackerCsv> {
   const text = normalizeText(fileText);
-  const { layout, header, headerLine, delimiter } = detectLayout(text);
+  const { layout, header, headerLine, delimiter, isPadded } = detectLayout(text);
+  const csvText = isPadded ? removeCellPadding(text, delimiter) : text;
   const file: FileContext = { header, options: optionsSchema.parse(options), ambiguousCells: {} };
-  const csvRows = yield* runPhase(readDataRows(text, delimiter, headerLine), 0, PHASE_COUNT);
+  const csvRows = yield* runPhase(readDataRows(csvText, delimiter, headerLine), 0, PHASE_COUNT);
   const { childNames, provenDateOrder } = yield* runPhase(
     scanRows(csvRows, layout, file),
     1,
@@ -88,16 +89,12 @@ export function* parseTrackerCsvInSteps(
 
   const rows: ImportedRow[] = [];
   const skippedRows: SkippedRow[] = [];
-  const unknownColumns = new Set<string>();
   const mapRows = visitInSteps(csvRows, (csvRow) => {
     const row = new TrackerRow(file, csvRow.cells);
     try {
       checkCells(csvRow, header);
       checkChild(layout.readChildName?.(row), options.childName, childNames.length);
       rows.push(...mapRow(row, layout, csvRow.line));
-      row
-        .listUnreadColumns()
-        .forEach(({ title, index }) => unknownColumns.add(title || `#${index + 1}`));
     } catch (error) {
       if (!(error instanceof RowError)) {
         throw error;
@@ -114,7 +111,6 @@ export function* parseTrackerCsvInSteps(
     rows,
     ambiguousCells: file.ambiguousCells,
     childNames,
-    unknownColumns: [...unknownColumns],
   };
 }
 

@@ -81,6 +81,4 @@ export interface TrackerCsv {
   /** For each option that the result depends on, the first cell that needs it. */
   ambiguousCells: { dateOrder?: string; units?: string };
   childNames: string[];
-  /** Headers that the source does not define, and whose values were not imported. */
-  unknownColumns: string[];
 }

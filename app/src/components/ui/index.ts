@@ -9,6 +9,7 @@ export { ListRow } from './ListRow';
 export { Notice } from './Notice';
 export { ListPanel, ListPanelItem, Panel, Separator } from './Panel';
 export { ProgressMeter, RingMeter } from './Progress';
+export { RadioChips } from './RadioChips';
 export { Screen, type ScreenProps } from './Screen';
 export { SectionTitle } from './SectionTitle';
 export { SegmentedControl, type ChoiceOption } from './SegmentedControl';

@@ -34,7 +34,6 @@ export default {
   entryCount_one: '1 entry',
   entryCount_other: '{{count, number}} entries',
   number: '{{value, number}}',
-  unknownColumns: 'Columns that won’t be imported: {{names}}',
   question: {
     childName: 'Whose entries are for {{name}}?',
     dateOrder: 'Which date is “{{example}}”?',

@@ -10,6 +10,7 @@ import {
   FieldFrame,
   GlyphBadge,
   Panel,
+  RadioChips,
   Row,
   Screen,
   Typography,
@@ -18,7 +19,6 @@ import { useCurrentDate } from '@hooks/useNow';
 import { useHasPremium } from '@hooks/usePremium';
 import { useDatabaseStatus } from '@hooks/useRecords';
 import { DownloadStatus } from '@screens/babies/RequireBaby';
-import { RadioChips } from './components/RadioChips';
 import {
   isRangeReversed,
   RangeFields,

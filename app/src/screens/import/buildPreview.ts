@@ -17,7 +17,6 @@ import {
 } from '@moonwren/core';
 import type { PickedDocument } from '@platform/files';
 
-/** A phone fails to read these as text, so their names must tell the cause. */
 const ARCHIVE_EXTENSION = /\.(zip|xlsx?|ods|numbers)$/i;
 /** Parsing and planning. */
 const PHASE_COUNT = 2;

@@ -28,7 +28,7 @@ const FEEDING_METHODS = {
 
 function defineLayout(
   columns: readonly [timeColumn: string, ...others: string[]],
-  readEvent: (row: TrackerRow) => ImportedEvent,
+  readEvents: Layout['readEvents'],
 ): Layout {
   return {
     source: 'babyBuddy',
@@ -40,11 +40,7 @@ function defineLayout(
       `${row.getText('child_first_name')} ${row.getText('child_last_name')}`.trim() ||
       row.getText('child_id'),
     readNote: (row) => row.getText('notes'),
-    readEvents(row) {
-      const event = readEvent(row);
-      row.keepInNote('tags', 'Tags');
-      return event;
-    },
+    readEvents,
   };
 }
 
@@ -73,7 +69,6 @@ function readFeeding(row: TrackerRow): ImportedEvent {
       milkType,
     };
   }
-  row.keepInNote('amount', 'Amount');
   return method === 'both'
     ? { type: 'feed_breast', start, end }
     : {
@@ -88,7 +83,6 @@ function readDiaper(row: TrackerRow): ImportedEvent {
   if (!isWet && !isSoiled) {
     throw new RowError('dry_diaper');
   }
-  row.keepInNote('amount', 'Amount');
   const soiledKind = isWet ? 'both' : 'soiled';
   return {
     type: 'diaper',

@@ -89,13 +89,17 @@ export function readPumpVolumes(row: TrackerRow, left: string, right: string, to
   const rightMl = readMeasure(row, right, 'pumpSide');
   const amountMl = readMeasure(row, total, 'pumpTotal');
   const sidesMl = (leftMl ?? 0) + (rightMl ?? 0);
-  if ((leftMl ?? rightMl) === undefined || (sidesMl === 0 && amountMl)) {
-    return { amountMl };
+  const hasOtherTotal = amountMl && Math.abs(amountMl - sidesMl) > PUMP_TOTAL_TOLERANCE_ML;
+  if ((leftMl ?? rightMl) !== undefined && !hasOtherTotal) {
+    return { leftMl, rightMl };
   }
-  if (amountMl && Math.abs(amountMl - sidesMl) > PUMP_TOTAL_TOLERANCE_ML) {
-    row.keepInNote(total, 'Total');
+  // A session stores its sides or its total, and the trends need the total.
+  for (const [label, sideMl] of Object.entries({ Left: leftMl, Right: rightMl })) {
+    if (sideMl) {
+      row.details.push(`${label}: ${Math.round(sideMl)} ml`);
+    }
   }
-  return { leftMl, rightMl };
+  return { amountMl };
 }
 
 /** Joins an amount and its unit as text. A spreadsheet may have rewritten a plain amount's digits. */

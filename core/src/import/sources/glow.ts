@@ -40,14 +40,11 @@ export const glowLayouts: Layout[] = [
     amountMl: requireMeasure(row, 'Amount', 'bottle'),
     milkType: readMilkType(row, 'Milk type'),
   })),
-  defineLayout(['Diaper time', 'In the diaper'], (row) => {
-    row.keepInNote('Texture', 'Texture');
-    return {
-      type: 'diaper',
-      start: readInstant(row, 'Diaper time'),
-      diaper: readDiaperKind(row, 'In the diaper'),
-      stoolColor: readStoolColor(row, 'Color'),
-    };
-  }),
+  defineLayout(['Diaper time', 'In the diaper'], (row) => ({
+    type: 'diaper',
+    start: readInstant(row, 'Diaper time'),
+    diaper: readDiaperKind(row, 'In the diaper'),
+    stoolColor: readStoolColor(row, 'Color'),
+  })),
   ...GROWTH_COLUMNS.map((name) => defineLayout(['Date', name], readGrowth)),
 ];

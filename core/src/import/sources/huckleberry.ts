@@ -126,9 +126,5 @@ export const huckleberryLayout: Layout = {
   timeColumn: 'Start',
   endColumn: 'End',
   readNote: (row) => row.getText('Notes').replace(/\\n/g, '\n').trim(),
-  readEvents(row) {
-    const events = row.requireChoice('Type', READERS, 'unsupported_type')(row);
-    row.keepInNote('Logged By', 'Logged by');
-    return events;
-  },
+  readEvents: (row) => row.requireChoice('Type', READERS, 'unsupported_type')(row),
 };

@@ -1,4 +1,3 @@
-import { capitalize, sortBy } from 'es-toolkit';
 import { getOppositeSide } from '../../babyCare/breastFeeds';
 import { toInstant, type Instant } from '../../time';
 import { readDurationMs, readMeasure, requireMeasure } from '../numberCells';
@@ -62,7 +61,8 @@ const readBottle: Reader = (row, start, group) => {
     return [{ type: 'feed_bottle', start, amountMl: first.amountMl, milkType }];
   }
   for (const { milk, name } of parts) {
-    row.details.push(`${milk}: ${formatAmount(row.getText(name), row.getKeyword(`${name} Unit`))}`);
+    const unit = row.getKeyword(`${name} Unit`).replace('floz', 'fl oz');
+    row.details.push(`${milk}: ${formatAmount(row.getText(name), unit)}`);
   }
   return [{ type: 'feed_bottle', start, amountMl: first.amountMl + second.amountMl }];
 };
@@ -142,14 +142,6 @@ export const naraLayout: Layout = {
   readNote: (row) => row.getText('Note'),
   readEvents(row) {
     const readType = row.requireChoice('Type', READERS, 'unsupported_type');
-    const events = readType(row, readTime(row, 'Start Date/time'), `[${row.getKeyword('Type')}]`);
-    // The set of "[Type] Field" columns varies by export, so any that is left over goes into the note.
-    for (const { title } of sortBy(row.listUnreadColumns(), ['key'])) {
-      const [, label] = /^\[.+\] *(.+)$/.exec(title) ?? [];
-      if (label !== undefined) {
-        row.keepInNote(title, capitalize(label));
-      }
-    }
-    return events;
+    return readType(row, readTime(row, 'Start Date/time'), `[${row.getKeyword('Type')}]`);
   },
 };

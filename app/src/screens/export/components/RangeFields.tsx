@@ -1,9 +1,8 @@
 import { addDays, type CalendarDate, type ExportRange } from '@moonwren/core';
 import { useTranslation } from 'react-i18next';
 import { DateButton } from '@components/form';
-import { Column, FieldFrame, Row, Typography } from '@components/ui';
+import { Column, FieldFrame, RadioChips, Row, Typography } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
-import { RadioChips } from './RadioChips';
 
 const PRESET_DAY_COUNTS = [7, 30, 90];
 const INITIAL_CUSTOM_DAY_COUNT = 30;

@@ -29,11 +29,6 @@ function FileRow({ file, onRemove }: { file: ImportFile; onRemove(): void }) {
           })}
         </Typography>
       )}
-      {csv && csv.unknownColumns.length > 0 && (
-        <Typography variant="detail" tone="warning">
-          {t('unknownColumns', { names: csv.unknownColumns.join(', ') })}
-        </Typography>
-      )}
     </ListRow>
   );
 }

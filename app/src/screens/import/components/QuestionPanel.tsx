@@ -6,10 +6,9 @@ import {
   type TrackerAnswers,
 } from '@moonwren/core';
 import { useTranslation } from 'react-i18next';
-import { Column, Panel, Typography, type ChoiceOption } from '@components/ui';
+import { Column, Panel, RadioChips, Typography, type ChoiceOption } from '@components/ui';
 import { formatCalendarDate } from '@i18n/formatTime';
 import { i18n } from '@i18n/i18n';
-import { RadioChips } from '@screens/export/components/RadioChips';
 
 /** More names than this come from a damaged file, and rendering them all would freeze the screen. */
 const MAX_CHILD_COUNT = 50;

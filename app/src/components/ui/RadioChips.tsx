@@ -1,4 +1,5 @@
-import { Chip, ChipRow, type ChoiceOption } from '@components/ui';
+import { Chip, ChipRow } from './Chip';
+import type { ChoiceOption } from './SegmentedControl';
 
 interface RadioChipsProps<Value> {
   /** The accessible name of the group. */
