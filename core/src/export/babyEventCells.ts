@@ -1,6 +1,7 @@
 import type { BabyEvent, BabyEventOf, BabyEventType } from '../babies/events';
 import { getPumpedMl } from '../pumping/volume';
 import { isRunningTimer, isTimerEvent } from '../sync/timerRules';
+import { findTooth } from '../teething/teeth';
 import { getElapsedMs, SECOND_MS, type Instant } from '../time';
 import { getActiveMs, getSideMs, type SidedTimer } from '../timers/durations';
 import { formatKeyword, formatKeywords, getTimeCells, toMinutes } from './cells';
@@ -18,6 +19,13 @@ export const ENTRY_LABELS: Record<BabyEventType, string> = {
   teething: 'Teething',
   photo: 'Photo',
 };
+
+/** "Lower left central incisor (FDI 71)". */
+export function formatTooth(code: string): string {
+  const tooth = findTooth(code);
+  const name = tooth && formatKeyword(`${tooth.jaw} ${tooth.side} ${tooth.kind}`);
+  return `${name ?? 'Tooth'} (FDI ${code})`;
+}
 
 function getSidedTimerCells(timer: SidedTimer): BabyCells {
   const toSeconds = (instant: Instant) => getElapsedMs(timer.start, instant) / SECOND_MS;
@@ -56,8 +64,11 @@ const CELL_GETTERS: { [Type in BabyEventType]: (event: BabyEventOf<Type>) => Bab
     method: formatKeyword(method),
     symptoms: formatKeywords(symptoms),
   }),
-  teething: () => ({}),
-  photo: () => ({}),
+  teething: ({ tooth, symptoms }) => ({
+    tooth: tooth && formatTooth(tooth),
+    symptoms: formatKeywords(symptoms),
+  }),
+  photo: ({ category }) => ({ photoCategory: formatKeyword(category) }),
 };
 
 function getTypeCells<Type extends BabyEventType>(type: Type, event: BabyEventOf<Type>) {

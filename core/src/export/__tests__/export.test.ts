@@ -112,6 +112,16 @@ describe('baby export', () => {
     ]);
   });
 
+  test('names a tooth in words, and lists a photo with its caption', () => {
+    const babyEvents = SAMPLES.babyEvents.filter(({ type }) =>
+      ['teething', 'photo'].includes(type),
+    );
+    expect(readRows(exportBaby({ babyEvents }))).toMatchObject([
+      { Tooth: 'Lower left central incisor (FDI 71)', Symptoms: 'Drooling; Sore gums' },
+      { Entry: 'Photo', 'Photo of': 'Rash', Note: 'A note' },
+    ]);
+  });
+
   test('writes only a header without records', () => {
     expect(exportBaby({})).toBe('\uFEFFBaby,Date,Entry,Note,Start,End,Entry ID\r\n');
   });

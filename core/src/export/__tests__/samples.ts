@@ -58,8 +58,8 @@ export const SAMPLES = {
     { type: 'pump', amountMl: 95, isPowerPump: true },
     { type: 'medication', ...medicine },
     { type: 'temperature', tempC: 38, method: 'rectal', symptoms: ['runnyNose', 'cough'] },
-    { type: 'teething' },
-    { type: 'photo' },
+    { type: 'teething', tooth: '71', symptoms: ['drooling', 'soreGums'] },
+    { type: 'photo', category: 'rash' },
   ].map((fields) => buildEvent({ end, note: 'A note', ...fields })),
   medicationSchedules: [
     { kind: 'daily', clockTimes: ['08:00', '20:00'] },

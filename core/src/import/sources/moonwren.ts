@@ -1,9 +1,11 @@
 import { mapKeys, mapValues } from 'es-toolkit';
 import type { BabyEventType } from '../../babies/events';
-import { ENTRY_LABELS } from '../../export/babyEventCells';
+import { ENTRY_LABELS, formatTooth } from '../../export/babyEventCells';
 import { unescapeText } from '../../export/cells';
 import { BABY_COLUMNS } from '../../export/columns';
 import { PUMP_SIDES } from '../../pumping/schemas';
+import { TEETHING_SYMPTOMS } from '../../teething/schemas';
+import { PRIMARY_TEETH } from '../../teething/teeth';
 import {
   COMMON_ILLNESS_SYMPTOMS,
   EMERGENCY_ILLNESS_SYMPTOMS,
@@ -32,6 +34,10 @@ const FLAGS = { yes: true, no: false };
 const PUMP_SIDE_CHOICES = toChoices(PUMP_SIDES);
 const METHOD_CHOICES = toChoices(TEMPERATURE_METHODS);
 const ILLNESS_CHOICES = toChoices([...COMMON_ILLNESS_SYMPTOMS, ...EMERGENCY_ILLNESS_SYMPTOMS]);
+const TEETHING_CHOICES = toChoices(TEETHING_SYMPTOMS);
+const TOOTH_CHOICES = Object.fromEntries(
+  PRIMARY_TEETH.map(({ code }) => [toKeyword(formatTooth(code)), code]),
+);
 /** "Left 0 to 420.5". */
 const SEGMENT = /^(\w+)\s(-?\d{1,10}(?:\.\d+)?)(?:\sto\s(-?\d{1,10}(?:\.\d+)?))?$/i;
 
@@ -122,7 +128,11 @@ const FIELD_READERS: {
     method: readChoice(row, COLUMNS.method, METHOD_CHOICES),
     symptoms: readSymptoms(row, ILLNESS_CHOICES),
   }),
-  teething: () => ({ type: 'teething' }),
+  teething: (row) => ({
+    type: 'teething',
+    tooth: readChoice(row, COLUMNS.tooth, TOOTH_CHOICES),
+    symptoms: readSymptoms(row, TEETHING_CHOICES),
+  }),
 };
 const READERS_BY_LABEL = mapKeys(FIELD_READERS, (_, type) => toKeyword(ENTRY_LABELS[type]));
 
