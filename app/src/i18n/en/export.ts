@@ -12,7 +12,7 @@ export default {
   allDates: 'Everything logged so far',
   dateRange: '{{first}} to {{last}}',
   contents: {
-    baby: 'Feeds, sleep, diapers, growth, pumping, the milk stash, medicines and health, with notes and who logged each. Photos are listed without their pictures.',
+    baby: 'Feeds, sleep, diapers, growth, pumping, the milk stash, medicines, temperatures and teeth, with notes and who logged each. Photos are listed without their pictures.',
     cycle: 'Periods, cycle lengths and every day log: flow, symptoms, mood, energy and notes.',
     pregnancy:
       'The due date, day logs, readings, habits, kick counts, contractions and your questions, with notes.',

@@ -23,14 +23,30 @@ function ImportFlow({ selectedBaby }: { selectedBaby: Baby }) {
   const [babyId, setBabyId] = useState(selectedBaby.id);
   const baby = babies.find(({ id }) => id === babyId) ?? selectedBaby;
   const [progress] = useState(createProgressStore);
-  const { preview, isReading, answers, pickFiles, removeFile, clearFiles, answerQuestion } =
-    useImportPreview(baby, progress.reportProgress);
+  const {
+    preview,
+    isReading,
+    answers,
+    pickFiles,
+    removeFile,
+    clearFiles,
+    clearAnswers,
+    answerQuestion,
+  } = useImportPreview(baby, progress.reportProgress);
   const { runningAction, saveImport, undoImport } = useImportActions(progress.reportProgress);
   // Listing past imports scans the history, so it is deferred until after the first frame.
   const canListImports = useDeferredValue(
     useDatabaseStatus((status) => status.isHistoryLoaded),
     false,
   );
+
+  /** The child chosen from a file was chosen for the previous baby. */
+  function selectBaby(id: string): void {
+    if (id !== baby.id) {
+      setBabyId(id);
+      clearAnswers();
+    }
+  }
 
   function renderFooter() {
     if (runningAction || isReading) {
@@ -56,7 +72,7 @@ function ImportFlow({ selectedBaby }: { selectedBaby: Baby }) {
         label={t('baby')}
         options={babies.map(({ id, name }) => ({ value: id, label: name }))}
         value={baby.id}
-        onChange={setBabyId}
+        onChange={selectBaby}
       />
     </FieldFrame>
   );

@@ -1,5 +1,6 @@
 import { addDays, type CalendarDate, type ExportRange } from '@moonwren/core';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { DateButton } from '@components/form';
 import { Column, FieldFrame, RadioChips, Row, Typography } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
@@ -58,9 +59,9 @@ export function RangeFields({
         />
       </FieldFrame>
       {isCustom && (
-        <Row align="flex-start">
+        <Row wrap align="flex-start">
           {(['firstDate', 'lastDate'] as const).map((bound) => (
-            <Column key={bound} fill>
+            <Column key={bound} style={styles.dateField}>
               <FieldFrame label={t(bound)}>
                 <DateButton
                   label={t(bound)}
@@ -82,3 +83,7 @@ export function RangeFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  dateField: { flexGrow: 1 },
+});

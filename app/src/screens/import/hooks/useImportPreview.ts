@@ -88,6 +88,10 @@ export function useImportPreview({ id, birthDate }: Baby, onProgress: (fraction:
     setResult(undefined);
   }
 
+  function clearAnswers(): void {
+    setSelection(({ files }) => ({ files, answers: {} }));
+  }
+
   function answerQuestion(source: TrackerSource, answer: TrackerAnswers): void {
     setSelection(({ files, answers }) => ({
       files,
@@ -104,6 +108,7 @@ export function useImportPreview({ id, birthDate }: Baby, onProgress: (fraction:
     pickFiles,
     removeFile,
     clearFiles,
+    clearAnswers,
     answerQuestion,
   };
 }
