@@ -1,4 +1,5 @@
 import type { ChatMessage } from '@moonwren/core';
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,18 +57,19 @@ export function MessageList({ messages, question, header }: MessageListProps) {
   const styles = useStyles();
   const listRef = useRef<FlashListRef<MessageItem>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
+  const canScroll = useIsFocused() && isLoaded;
   const items = useMemo<readonly MessageItem[]>(
     () => (sentText === undefined ? messages : [...messages, { role: 'user', text: sentText }]),
     [messages, sentText],
   );
   const questionIndex = items.map(({ role }) => role).lastIndexOf('user');
   useEffect(() => {
-    if (isLoaded && sentText !== undefined) {
+    if (canScroll && sentText !== undefined) {
       listRef.current?.scrollToEnd({ animated: false });
-    } else if (isLoaded) {
+    } else if (canScroll) {
       void listRef.current?.scrollToIndex({ index: questionIndex, animated: false });
     }
-  }, [isLoaded, questionIndex, sentText, error]);
+  }, [canScroll, questionIndex, sentText, error]);
 
   return (
     <FlashList
