@@ -118,3 +118,23 @@ test('a pregnancy that ended leaves no pregnancy content in the day log', async 
     page.getByText(/baby|midwife|pregnan|week \d/i).filter({ visible: true }),
   ).toHaveCount(0);
 });
+
+test('closing asks to discard an edit, unless the edit was reverted', async ({
+  createAccount,
+  openDevice,
+}) => {
+  const { page, openTab } = await openDevice(await createAccount({ user: { mode: 'cycle' } }));
+  const closeButton = page.getByRole('button', { name: 'Back', exact: true });
+
+  await openTab('Log');
+  await getRadio(page, 'Mood', 'Good').click();
+  await closeButton.click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await page.getByRole('button', { name: 'Clear Mood' }).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Tired');
+  await page.getByRole('textbox', { name: 'Note' }).clear();
+  await closeButton.click();
+
+  await expect(page.getByText('No period logged yet')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Note', includeHidden: true })).toHaveCount(0);
+});

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Column, Row, Screen, Typography, type ScreenProps } from '@components/ui';
 import type { Accent } from '@theme/palette';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useHasUnsavedInput } from './useHasUnsavedInput';
 
 export interface FormScreenProps<Values extends FieldValues, Output> extends Omit<
   ScreenProps,
@@ -39,8 +40,8 @@ export function FormScreen<Values extends FieldValues, Output>({
 }: FormScreenProps<Values, Output>) {
   const { t } = useTranslation(['common', 'form']);
   const navigation = useNavigation();
-  const { dirtyFields, errors } = useFormState({ control: form.control });
-  const releaseGuard = useDiscardGuard(Object.keys(dirtyFields).length > 0);
+  const { errors } = useFormState({ control: form.control });
+  const releaseGuard = useDiscardGuard(useHasUnsavedInput(form.control));
 
   function leaveIf(isDone: boolean, leaveScreen: () => void = navigation.goBack) {
     if (isDone) {

@@ -8,4 +8,5 @@ export { NoteField, TextField } from './TextField';
 export { ClockTimeField, DateField, InstantField } from './TimeFields';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useField, type FieldProps } from './useField';
+export { useHasUnsavedInput } from './useHasUnsavedInput';
 export { useRecordForm, useValidatedForm, validateDraft } from './useValidatedForm';

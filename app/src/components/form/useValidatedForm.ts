@@ -18,7 +18,7 @@ import {
 import { getCurrentInstant } from '@store/clock';
 
 /** A cleared field holds `null` or an empty string; a record omits it. */
-function omitEmptyFields(value: unknown): unknown {
+export function omitEmptyFields(value: unknown): unknown {
   if (Array.isArray(value)) {
     return value.map(omitEmptyFields);
   }

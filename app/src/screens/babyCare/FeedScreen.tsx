@@ -1,8 +1,7 @@
 import type { Baby } from '@moonwren/core';
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDiscardGuard } from '@components/form';
+import { useDiscardGuard, useHasUnsavedInput } from '@components/form';
 import { SegmentedControl } from '@components/ui';
 import type { RouteProps } from '@navigation/types';
 import { RequireBaby } from '@screens/babies/RequireBaby';
@@ -24,8 +23,8 @@ function FeedTabs({ baby, method, onChangeMethod }: FeedTabsProps) {
   // The form lives here so that its input survives a look at the other tab.
   const bottleForm = useBottleForm({ baby });
   const [defaultStart, setDefaultStart] = useState(() => bottleForm.getValues('start'));
-  const { dirtyFields } = useFormState({ control: bottleForm.control });
-  useDiscardGuard(method === 'breast' && Object.keys(dirtyFields).length > 0);
+  const hasBottleInput = useHasUnsavedInput(bottleForm.control);
+  useDiscardGuard(method === 'breast' && hasBottleInput);
 
   function changeMethod(nextMethod: FeedMethod) {
     // A top-up bottle starts now, not when the breastfeed's screen was opened.
