@@ -58,6 +58,22 @@ test('a late period is started, backdated, ended and deleted, and its day log fo
   await expect(getCycleSummary(page)).toHaveAccessibleName(/^Cycle day 3\./);
 });
 
+test('the toast of a started period is above the period buttons', async ({
+  createAccount,
+  openDevice,
+}) => {
+  const { page } = await openDevice(await createAccount(buildCycleAccount()));
+  const startButton = getButton(page, 'Period started');
+  const buttonTop = await startButton.evaluate((element) => element.getBoundingClientRect().top);
+
+  await startButton.click();
+
+  const toast = page.getByRole('status').filter({ hasText: 'Period started today' });
+  expect(await toast.evaluate((element) => element.getBoundingClientRect().bottom)).toBeLessThan(
+    buttonTop,
+  );
+});
+
 test('flow in the day log starts and ends a period, and spotting does not', async ({
   createAccount,
   openDevice,

@@ -13,7 +13,7 @@ export interface ToastMessage {
 
 interface ToastState {
   toast?: ToastMessage;
-  /** Heights of the visible bottom bars that a toast must not cover, by component id. */
+  /** Heights of the stacked bottom bars that a toast must not cover, by component id. */
   barHeights: Readonly<Record<string, number>>;
   /** Ids of the open sheets, innermost last. Only the innermost one displays the toast. */
   sheetIds: readonly string[];

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { omit } from 'es-toolkit';
+import { omit, sum } from 'es-toolkit';
 import { useCallback, useEffect, useId, useState } from 'react';
 import { AccessibilityInfo, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,7 +46,7 @@ export function ToastView() {
   );
 }
 
-/** Announces and times the current toast, and displays it above the visible bottom bar. */
+/** Announces and times the current toast, and displays it above the visible bottom bars. */
 export function ToastOverlay() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -69,7 +69,7 @@ export function ToastOverlay() {
   }
   return (
     <View
-      style={[styles.overlay, { bottom: Math.max(insets.bottom, ...Object.values(barHeights)) }]}>
+      style={[styles.overlay, { bottom: Math.max(insets.bottom, sum(Object.values(barHeights))) }]}>
       <ToastView />
     </View>
   );
