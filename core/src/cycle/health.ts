@@ -20,7 +20,7 @@ export interface CycleRegularity extends ValueRange {
 }
 
 export interface CycleFlag {
-  kind: 'shortCycle' | 'longCycle' | 'variation' | 'longPeriod' | 'longGap';
+  kind: 'shortCycle' | 'longCycle' | 'longCurrentCycle' | 'variation' | 'longPeriod' | 'longGap';
   /** The most extreme recent value. */
   dayCount: number;
   /** The threshold that `dayCount` is beyond. */
@@ -60,9 +60,14 @@ export function listCycleFlags(cycles: readonly Cycle[]): CycleFlag[] {
   const intervalLengths = lastCycles
     .filter(({ status }) => status !== 'pregnancy')
     .map(({ length }) => length);
+  // Today is excluded, since a period can still start on it. `longGap` covers a longer interval.
+  const elapsedLengths = lastCycles
+    .filter(({ status, length }) => status === 'current' && length <= MAX_CYCLE_DAYS)
+    .map(({ length }) => length - 1);
   return [
     ...flagMinimum('shortCycle', cycleLengths, TYPICAL_CYCLE_DAYS.min),
     ...flagMaximum('longCycle', cycleLengths, TYPICAL_CYCLE_DAYS.max),
+    ...flagMaximum('longCurrentCycle', elapsedLengths, TYPICAL_CYCLE_DAYS.max),
     ...flagMaximum('variation', [variationDays], MAX_TYPICAL_VARIATION_DAYS),
     ...flagMaximum('longPeriod', periodLengths, MAX_TYPICAL_PERIOD_DAYS),
     ...flagMaximum('longGap', intervalLengths, MAX_CYCLE_DAYS),

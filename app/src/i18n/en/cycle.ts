@@ -62,7 +62,7 @@ export default {
   forecast: {
     title: '3-day forecast',
     needsData: 'Log more days',
-    needsDataMessage: 'It starts once you’ve logged how you feel in {{count}} cycles.',
+    needsDataMessage: 'It needs how you felt on these days in {{count}}\u00a0past cycles.',
     partial: 'Log more days to fill in the gaps.',
     source: 'Your averages on the same days of past cycles.',
     locked: 'Your forecast is ready',
@@ -81,6 +81,7 @@ export default {
   flow: { spotting: 'Spotting', light: 'Light flow', medium: 'Medium flow', heavy: 'Heavy flow' },
   askAi: { title: 'Ask AI', summary: 'Questions about your cycle' },
   calendar: {
+    hint: 'Tap a day to log it',
     currentMonth: 'This month',
     logged: 'Period',
     predicted: 'Predicted period',
@@ -123,7 +124,7 @@ export default {
   periodForm: {
     start: 'First day',
     hasEnd: 'It has ended',
-    hasEndSummary: 'Otherwise it counts as {{count}} days',
+    hasEndSummary: 'If not, it counts as {{count}}\u00a0days',
     end: 'Last day',
     saved: 'Period saved',
     deleted: 'Period deleted',
@@ -156,6 +157,7 @@ export default {
     flag: {
       shortCycle: 'A recent cycle lasted {{dayCount}} days, which is under {{limit}}.',
       longCycle: 'A recent cycle lasted {{dayCount}} days, which is over {{limit}}.',
+      longCurrentCycle: 'This cycle has lasted {{dayCount}} days so far, which is over {{limit}}.',
       variation: 'Your cycle length varied by {{dayCount}} days, which is over {{limit}}.',
       longPeriod: 'A recent period lasted {{dayCount}} days, which is over {{limit}}.',
       longGap: 'No period was logged for {{dayCount}} days. If you had one then, add it.',

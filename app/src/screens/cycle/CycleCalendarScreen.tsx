@@ -40,7 +40,9 @@ export function CycleCalendarScreen() {
     <Screen
       kind="tab"
       title={t('tabs.Calendar')}
-      subtitle={prediction && formatPeriodCountdown(prediction.daysUntilPeriod)}
+      subtitle={
+        prediction ? formatPeriodCountdown(prediction.daysUntilPeriod) : t('cycle:calendar.hint')
+      }
       accessory={accessory}>
       <Panel style={styles.panel}>
         <MonthGrid

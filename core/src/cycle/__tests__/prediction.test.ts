@@ -205,6 +205,15 @@ describe('cycle health', () => {
     expect(listFlagKinds(buildPeriods(lengths))).toEqual(expected);
   });
 
+  test.each([
+    [35, []],
+    [36, ['longCurrentCycle']],
+    [89, ['longCurrentCycle']],
+    [90, ['longGap']],
+  ])('%d days after the last period, the flags are %j', (daysAgo, expected) => {
+    expect(listFlagKinds(buildPeriods([28, 28], daysAgo))).toEqual(expected);
+  });
+
   test('only a period logged as over 7 days is flagged', () => {
     expect(listFlagKinds([buildPeriod(20, 8)])).toEqual(['longPeriod']);
     expect(listFlagKinds([buildPeriod(20, 7)])).toEqual([]);

@@ -3,13 +3,13 @@ import Flower from 'lucide-react-native/icons/flower';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Column, Panel, Row, Separator, Typography } from '@components/ui';
+import { useIsCompactWindow } from '@hooks/useIsCompactWindow';
 import { formatCalendarDate } from '@i18n/formatTime';
 import { formatDateInterval, formatPeriodCountdown, formatPhase } from '../formatCycle';
 import { BadgeSummary } from './BadgeSummary';
 import { CycleRing } from './CycleRing';
 
 const RING_SIZE = { regular: 144, compact: 120 };
-const MIN_REGULAR_WINDOW_WIDTH = 375;
 const MAX_RING_FONT_SCALE = 1.15;
 /** Below this width, multiplied by the font scale, the text wraps under the ring. */
 const MIN_TEXT_WIDTH = 112;
@@ -37,7 +37,7 @@ function FertileWindow({ prediction, today }: CycleCardProps) {
 export function CycleCard({ prediction, today }: CycleCardProps) {
   const { t } = useTranslation('cycle');
   const { width, fontScale } = useWindowDimensions();
-  const ringSize = RING_SIZE[width >= MIN_REGULAR_WINDOW_WIDTH ? 'regular' : 'compact'];
+  const ringSize = RING_SIZE[useIsCompactWindow() ? 'compact' : 'regular'];
   const { cycleDay, phase, daysUntilPeriod, nextPeriodStart } = prediction;
   const countdown = formatPeriodCountdown(daysUntilPeriod);
   const expectedDate = t(daysUntilPeriod < 0 ? 'nextPeriod.lateDate' : 'nextPeriod.upcomingDate', {

@@ -14,10 +14,8 @@ export function CycleLegend() {
           { label: t('calendar.predictedShort'), marker: DAY_MARKERS.predicted },
           { label: t('calendar.fertileShort'), marker: DAY_MARKERS.fertile },
           { label: t('calendar.hasLog'), hasDot: true },
+          ...CYCLE_PHASES.map((phase) => ({ label: t(`phase.${phase}`), bar: phase })),
         ]}
-      />
-      <MonthLegend
-        items={CYCLE_PHASES.map((phase) => ({ label: t(`phase.${phase}`), bar: phase }))}
       />
       <Typography variant="small" tone="textMuted" align="center">
         {t('fertile.calendarCaveat')}
