@@ -3,7 +3,7 @@ import Flower from 'lucide-react-native/icons/flower';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Column, Panel, Row, Separator, Typography } from '@components/ui';
-import { useIsCompactWindow } from '@hooks/useIsCompactWindow';
+import { useIsCompactWindow } from '@theme/WindowWidthContext';
 import { formatCalendarDate } from '@i18n/formatTime';
 import { formatDateInterval, formatPeriodCountdown, formatPhase } from '../formatCycle';
 import { BadgeSummary } from './BadgeSummary';
