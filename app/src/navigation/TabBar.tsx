@@ -7,7 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sun from 'lucide-react-native/icons/sun';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Glyph, Touchable, Typography } from '@components/ui';
 import { useToastClearance } from '@components/ui/ToastView';
 import { useCurrentDate } from '@hooks/useNow';
@@ -30,6 +30,9 @@ const TAB_ICONS = {
 } satisfies Record<string, LucideIcon>;
 type TabName = keyof typeof TAB_ICONS;
 
+/** iOS has no trait for `tab`, so VoiceOver would read a tab as static text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 function TabButton({
   name,
   isSelected,
@@ -45,7 +48,7 @@ function TabButton({
   const tone = isSelected ? 'brand' : 'textMuted';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       repeatable
       onPress={onPress}

@@ -6,7 +6,7 @@ export { NumberField, QuantityField } from './NumberField';
 export { ClockTimeButton, DateButton } from './PickerButtons';
 export { NoteField, TextField } from './TextField';
 export { ClockTimeField, DateField, InstantField } from './TimeFields';
-export { useDiscardGuard } from './useDiscardGuard';
+export { confirmDiscard, useDiscardGuard } from './useDiscardGuard';
 export { useField, type FieldProps } from './useField';
 export { useHasUnsavedInput } from './useHasUnsavedInput';
 export { useRecordForm, useValidatedForm, validateDraft } from './useValidatedForm';

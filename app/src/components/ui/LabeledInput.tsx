@@ -81,7 +81,13 @@ export function TextBox({ suffix, isInvalid, style, onFocus, onBlur, ...props }:
 export function LabeledInput({ label, hint, error, ...props }: FieldFrameProps & TextBoxProps) {
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <TextBox aria-label={label} isInvalid={error !== undefined} {...props} />
+      <TextBox
+        aria-label={label}
+        isInvalid={error !== undefined}
+        // iOS then scrolls the form, instead of the input, to follow the caret.
+        scrollEnabled={props.multiline ? false : undefined}
+        {...props}
+      />
     </FieldFrame>
   );
 }

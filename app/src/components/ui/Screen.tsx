@@ -3,12 +3,14 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToastState } from '@store/toastStore';
 import { SIZE, SPACE } from '@theme/metrics';
 import { createThemedStyles } from '@theme/PaletteContext';
 import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { GlyphButton } from './GlyphButton';
+import { InputScrollView } from './InputScrollView';
 import { Column, Row } from './Layout';
 import { useToastClearance } from './ToastView';
 import { Typography } from './Typography';
@@ -99,23 +101,28 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = kind === 'tab' ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
+  const isBehindSheet = useToastState((state) => state.sheetIds.length > 0);
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!isBehindSheet}
+      // The keyboard covers the bottom inset, so only a gutter remains above it.
+      keyboardVerticalOffset={Math.min(0, SPACE.gutter - bottomInset)}
+      style={[styles.screen, { paddingTop: insets.top }]}>
       <Column gap="small" style={[styles.section, styles.header]}>
         {titleBar.title !== undefined && <TitleBar {...titleBar} kind={kind} />}
         {header}
       </Column>
       {scrollable ? (
-        <ScrollView
+        <InputScrollView
           tabIndex={0}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.section,
             styles.content,
             { paddingBottom: contentInset + SPACE.gutter },
           ]}>
           {children}
-        </ScrollView>
+        </InputScrollView>
       ) : (
         <Column fill style={[styles.section, { paddingBottom: contentInset }]}>
           {children}

@@ -1,14 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-} from 'react-native';
+import { Animated, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntranceProgress } from '@hooks/useEntranceProgress';
 import { answerConfirmation, useConfirmationState } from '@store/confirmationStore';
@@ -17,7 +10,9 @@ import { CORNER, SIZE, SPACE } from '@theme/metrics';
 import { createThemedStyles } from '@theme/PaletteContext';
 import { ActionButton } from './ActionButton';
 import { GlyphButton } from './GlyphButton';
+import { InputScrollView } from './InputScrollView';
 import { Column, Row } from './Layout';
+import { ModalLayer } from './ModalLayer';
 import { ToastView } from './ToastView';
 import { Typography } from './Typography';
 
@@ -44,14 +39,10 @@ function SheetModal({
     outputRange: [SIZE.target, 0],
   });
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}>
+    <ModalLayer label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.scrim, { paddingTop: insets.top + SPACE.large }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         {overlay}
@@ -66,9 +57,7 @@ function SheetModal({
             </Typography>
             <GlyphButton icon={X} label={t('close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <InputScrollView contentContainerStyle={styles.content}>{children}</InputScrollView>
           {footer ? (
             <Column gap="small" style={styles.footer}>
               {footer}
@@ -76,7 +65,7 @@ function SheetModal({
           ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 
@@ -88,6 +77,12 @@ export function ConfirmationOutlet({ sheetId }: { sheetId?: string }) {
   const { t } = useTranslation();
   const request = useConfirmationState((state) => state.request);
   const isTopmost = useToastState((state) => state.sheetIds.at(-1) === sheetId);
+  // `KeyboardAvoidingView` ignores a keyboard that was open before it mounted.
+  useEffect(() => {
+    if (request) {
+      Keyboard.dismiss();
+    }
+  }, [request]);
   if (request === undefined || !isTopmost) {
     return null;
   }

@@ -2,6 +2,7 @@ import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { getToneColor, type Tone } from '@theme/palette';
 import { usePalette } from '@theme/PaletteContext';
 import { TEXT_STYLES, type TextVariant } from '@theme/textStyles';
+import { LiveText } from './LiveText';
 
 interface TypographyProps extends TextProps {
   variant?: TextVariant;
@@ -26,8 +27,9 @@ export function Typography({
   ...props
 }: TypographyProps) {
   const color = getToneColor(usePalette(), tone);
+  const TextComponent = props['aria-live'] || props.role === 'alert' ? LiveText : Text;
   return (
-    <Text
+    <TextComponent
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       {...props}
       style={[styles.text, TEXT_STYLES[variant], { color, textAlign: align }, style]}

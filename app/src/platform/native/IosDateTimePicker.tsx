@@ -1,8 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { clamp } from 'es-toolkit';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { ActionButton, Sheet } from '@components/ui';
 import { usePalette } from '@theme/PaletteContext';
 import type { DateTimePickerProps } from '../dateTimePicker';
@@ -30,6 +30,7 @@ export function IosDateTimePicker({
         ),
       ),
   );
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Sheet
