@@ -40,6 +40,36 @@ const ICON_BARREL_IMPORTS = {
   message: 'Import lucide-react-native/icons/<name>; the barrel adds 1.9 MB to a bundle.',
 };
 
+/** The types of dependencies declare these, but Hermes and React Native 0.86 do not provide them. */
+const UNSUPPORTED_MESSAGE = 'It is unavailable on Hermes.';
+const UNSUPPORTED_GLOBALS = [
+  'Atomics',
+  'BroadcastChannel',
+  'Buffer',
+  'crypto',
+  'document',
+  'DOMException',
+  'FinalizationRegistry',
+  'Iterator',
+  'localStorage',
+  'MessageChannel',
+  'ReadableStream',
+  'SharedArrayBuffer',
+  'structuredClone',
+  'TextDecoder',
+].map((name) => ({ name, message: UNSUPPORTED_MESSAGE }));
+const UNSUPPORTED_PROPERTIES = [
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'PluralRules'],
+  },
+  { object: 'AbortSignal' },
+  { object: 'URL' },
+  { object: 'signal', property: 'reason' },
+  { property: 'throwIfAborted' },
+  { property: 'toSorted' },
+].map((restriction) => ({ ...restriction, message: UNSUPPORTED_MESSAGE }));
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -71,6 +101,14 @@ module.exports = [
     files: ['{app,core,server}/src/**'],
     ignores: TEST_FILES,
     rules: { 'no-console': 'error', complexity: ['error', 20] },
+  },
+  {
+    files: ['{app,core}/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', ...UNSUPPORTED_GLOBALS],
+      'no-restricted-properties': ['error', ...UNSUPPORTED_PROPERTIES],
+    },
   },
   {
     files: TEST_FILES,
