@@ -19,14 +19,19 @@ function ScoreSlider({ name, value, onChange }: ScoreControlProps) {
   const { t } = useTranslation('dayLog');
   const { accents, outline } = usePalette();
   const { color } = accents[SCORE_ACCENTS[name]];
+  const label = t(`score.${name}.label`);
+  const valueText = value === undefined ? t('scoreUnset') : getScoreLabel(name, value);
   return (
     <View style={styles.sliderTrack}>
       <Slider
-        aria-label={t(`score.${name}.label`)}
+        // The native slider ignores the aria props, which the web slider needs.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
+        aria-label={label}
         aria-valuemin={SCORE_RANGE.min}
         aria-valuemax={SCORE_RANGE.max}
         aria-valuenow={value ?? SCORE_RANGE.min}
-        aria-valuetext={value === undefined ? t('scoreUnset') : getScoreLabel(name, value)}
+        aria-valuetext={valueText}
         minimumValue={SCORE_RANGE.min}
         maximumValue={SCORE_RANGE.max}
         step={1}
