@@ -43,8 +43,8 @@ export function DoseConflictPanel({ babyName, conflicts, onDismiss }: DoseConfli
     <Panel style={{ backgroundColor: tint, borderColor: tint }}>
       <Row gap="medium">
         <Glyph icon={TriangleAlert} tone={accent} />
-        <Column gap="none" fill role="alert">
-          <Typography variant="label" tone={accent}>
+        <Column gap="none" fill>
+          <Typography variant="label" tone={accent} role="alert">
             {t(`conflict.${conflict.kind}`, { baby: babyName, name: formatIngredients(medicine) })}
           </Typography>
           <Typography variant="detail" tone={accent}>

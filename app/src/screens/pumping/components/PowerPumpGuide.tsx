@@ -19,8 +19,8 @@ export function PowerPumpGuide({ timer }: { timer: PumpSession }) {
   return (
     <Panel>
       <Row>
-        <Column gap="none" fill aria-live="polite">
-          <Typography variant="heading" tone={tone}>
+        <Column gap="none" fill>
+          <Typography variant="heading" tone={tone} aria-live="polite">
             {t(`phase.${phase.kind}`)}
           </Typography>
           <Typography variant="detail" tone="textSoft">
