@@ -100,6 +100,12 @@ test('milk fed at once skips the stash, and stored milk follows its session', as
   await expect(page.getByText('No milk stored')).toBeVisible();
   await getButton(page, 'Undo').click();
   await expectContainerRows(page, [/^80 ml/]);
+
+  await getButton(page, /^80 ml/).click();
+  await getButton(page, 'Edit milk').click();
+  await fillFields(page, { 'Amount first stored': '90' });
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Its session has 80 ml for this container.')).toBeVisible();
 });
 
 test('ounces read back as typed in the session, the stash and the bottle', async ({

@@ -101,7 +101,7 @@ function generateStash(context: BabySeedContext, sessions: readonly PumpSession[
       const candidates = index.listActiveStates();
       events.push(...createBottleEvents({ index, candidates, bottle: entry, now }));
     }
-    index.replaceRecords([...containers], [...events]);
+    index.replaceRecords([...containers], [...events], sessions);
   }
   return [
     ...containers.map((record): DraftChange => ({ collection: 'milkContainers', record })),

@@ -1,7 +1,10 @@
-import { difference, sortBy } from 'es-toolkit';
+import { difference, sortBy, sumBy } from 'es-toolkit';
+import type { PumpSession } from '../pumping/schemas';
 import { foldStash, sortMilkEvents, type ContainerState } from './fold';
 import { hasMilk, sortByUseOrder } from './inventory';
 import type { MilkContainer, MilkEvent, MilkEventOf } from './schemas';
+import { getStorageLimitMl, limitToSessions } from './sessionLimit';
+import { roundVolume } from './volume';
 
 /** Compares by identity. Skipping the common prefix and suffix keeps a small change cheap. */
 function diffLists<Item>(previous: readonly Item[], next: readonly Item[]) {
@@ -54,15 +57,21 @@ class RecordMultimap<Item> {
   }
 }
 
+function getContainerKeys({ id, sessionId }: MilkContainer): string[] {
+  return sessionId === undefined ? [id] : [id, sessionId];
+}
+
 function getContainerIds(event: MilkEvent): string[] {
   return event.type === 'combine' ? [event.containerId, event.targetId] : [event.containerId];
 }
 
-/** `foldStash`, memoized: an update refolds only the changed containers and those combined with them. */
+/**
+ * `limitToSessions` and `foldStash`, memoized: an update refolds only the changed containers and
+ * those that share a session or a mixture with them.
+ */
 export class StashIndex {
-  private readonly containers = new RecordMultimap<MilkContainer>(({ id, sessionId }) =>
-    sessionId === undefined ? [id] : [id, sessionId],
-  );
+  private readonly containers = new RecordMultimap(getContainerKeys);
+  private readonly sessions = new RecordMultimap<PumpSession>(({ id }) => [id]);
   private readonly events = new RecordMultimap<MilkEvent>((event) =>
     event.type === 'draw' && event.feedId !== undefined
       ? [event.containerId, event.feedId]
@@ -71,32 +80,50 @@ export class StashIndex {
   private readonly states = new Map<string, ContainerState>();
   private readonly activeStates = new Map<string, ContainerState>();
 
-  /** A record that has not changed must be the same object as in the previous call. */
-  replaceRecords(containers: readonly MilkContainer[], events: readonly MilkEvent[]): void {
+  /**
+   * Returns true if a container was affected. A record that has not changed must be the same
+   * object as in the previous call.
+   */
+  replaceRecords(
+    containers: readonly MilkContainer[],
+    events: readonly MilkEvent[],
+    sessions: readonly PumpSession[],
+  ): boolean {
     const staleIds = new Set([
-      ...this.containers.replaceRecords(containers).map(({ id }) => id),
+      ...this.containers.replaceRecords(containers).flatMap(getContainerKeys),
       ...this.events.replaceRecords(events).flatMap(getContainerIds),
+      ...this.sessions
+        .replaceRecords(sessions)
+        .flatMap(({ id }) => this.containers.listRecords(id).flatMap(getContainerKeys)),
     ]);
-    const staleContainers: MilkContainer[] = [];
+    const staleContainers = new Set<MilkContainer>();
     const staleEvents = new Set<MilkEvent>();
     // Iterating a Set also visits the ids that the loop adds.
     for (const staleId of staleIds) {
       this.states.delete(staleId);
       this.activeStates.delete(staleId);
-      staleContainers.push(
-        ...this.containers.listRecords(staleId).filter(({ id }) => id === staleId),
-      );
+      for (const container of this.containers.listRecords(staleId)) {
+        staleContainers.add(container);
+        getContainerKeys(container).forEach((id) => staleIds.add(id));
+      }
       for (const event of this.events.listRecords(staleId)) {
         staleEvents.add(event);
         getContainerIds(event).forEach((id) => staleIds.add(id));
       }
     }
-    for (const state of foldStash(staleContainers, [...staleEvents])) {
+    const staleSessions = [...staleIds].flatMap((id) => this.sessions.listRecords(id));
+    const limitedContainers = limitToSessions(
+      [...staleContainers],
+      [...staleEvents],
+      staleSessions,
+    );
+    for (const state of foldStash(limitedContainers, [...staleEvents])) {
       this.states.set(state.container.id, state);
       if (hasMilk(state) || state.isOverdrawn) {
         this.activeStates.set(state.container.id, state);
       }
     }
+    return staleIds.size > 0;
   }
 
   /** True if no container is known, not even an empty one. */
@@ -117,6 +144,17 @@ export class StashIndex {
     return sortBy(this.containers.listRecords(sessionId), ['id']).flatMap(
       ({ id }) => this.getState(id) ?? [],
     );
+  }
+
+  /** The largest `initialMl` that the container's session and its other containers leave it. */
+  getMaxInitialMl({ id, sessionId }: MilkContainer): number {
+    if (sessionId === undefined) {
+      return Infinity;
+    }
+    const otherMl = sumBy(this.listSessionStates(sessionId), ({ container }) =>
+      container.id === id ? 0 : container.initialMl,
+    );
+    return roundVolume(getStorageLimitMl(this.sessions.listRecords(sessionId)[0]) - otherMl);
   }
 
   /** Oldest first, including the combines into the container. */

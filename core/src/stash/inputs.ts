@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { instantSchema } from '../records/fields';
 import { FUTURE_TOLERANCE_MS, getElapsedMs, MINUTE_MS, type Instant } from '../time';
 import { milkAmountSchema } from './schemas';
+import { isMeasurableVolume } from './volume';
 
 /** A picked time has no seconds, so it may precede `pumpedAt` by under a minute. */
 function createEventTimeSchema(pumpedAt: Instant, now: Instant) {
@@ -11,9 +12,12 @@ function createEventTimeSchema(pumpedAt: Instant, now: Instant) {
 }
 
 /** The rules for a container entered by hand, in addition to those of its record. */
-export function createContainerInputSchema(pumpedAt: Instant, now: Instant) {
+export function createContainerInputSchema(pumpedAt: Instant, maxMl: number, now: Instant) {
   return z.object({
-    initialMl: milkAmountSchema,
+    initialMl: milkAmountSchema.refine(
+      (amountMl) => !isMeasurableVolume(amountMl - maxMl),
+      'exceeds_total',
+    ),
     thawedAt: createEventTimeSchema(pumpedAt, now).optional(),
   });
 }

@@ -7,7 +7,7 @@ import { convertFromMetric, convertToMetric, toRoundedValue, type Unit } from '.
 import { deleteContainerMilk } from './actions';
 import type { ContainerState } from './fold';
 import { MILK_LOCATIONS, milkAmountSchema, type MilkContainer } from './schemas';
-import { isMeasurableVolume, roundVolume } from './volume';
+import { distributeChange, isMeasurableVolume, roundVolume } from './volume';
 
 export const MAX_SPLIT_COUNT = 6;
 
@@ -44,17 +44,25 @@ function getPumpedAt({ start, end }: PumpSession) {
   return end ?? start;
 }
 
-/** Ids are derived from the session's, so two offline devices that store it make one set. */
+/**
+ * Ids are derived from the session's, so two offline devices that store it make one set. An id for
+ * which `hasEvents` is true is skipped, since a deleted container's events would apply again.
+ */
 export function createSessionContainers(
   session: PumpSession,
   { destination, splitMl }: SessionStorage,
+  hasEvents: (containerId: string) => boolean = () => false,
 ): MilkContainer[] {
   if (destination === undefined || destination === 'feed') {
     return [];
   }
+  function deriveContainerId(parentId: string, index: number): string {
+    const id = deriveRecordId('milkContainer', parentId, String(index));
+    return hasEvents(id) ? deriveContainerId(id, index) : id;
+  }
   const amountsMl = splitMl.length > 0 ? splitMl : [getPumpedMl(session) ?? 0];
   return amountsMl.filter(isMeasurableVolume).map((amountMl, index) => ({
-    id: deriveRecordId('milkContainer', session.id, String(index)),
+    id: deriveContainerId(session.id, index),
     babyId: session.babyId,
     sessionId: session.id,
     pumpedAt: getPumpedAt(session),
@@ -75,21 +83,6 @@ function getStoredChangeMl(previous: PumpSession, edited: PumpSession, storedMl:
   return isPartlyStored ? Math.min(0, changeMl) : changeMl;
 }
 
-/** Returns the new `initialMl` by container id. A reduction takes unused milk first. */
-function distributeChange(states: readonly ContainerState[], changeMl: number) {
-  const amounts = new Map(states.map(({ container }) => [container.id, container.initialMl]));
-  let pendingMl = changeMl;
-  for (const isLimitedToUnused of [true, false]) {
-    for (const { container, remainingMl } of orderBy(states, ['remainingMl'], ['desc'])) {
-      const amountMl = amounts.get(container.id) ?? 0;
-      const stepMl = Math.max(pendingMl, -amountMl, isLimitedToUnused ? -remainingMl : -Infinity);
-      amounts.set(container.id, roundVolume(amountMl + stepMl));
-      pendingMl -= stepMl;
-    }
-  }
-  return amounts;
-}
-
 /** Returns the containers to rewrite when the session that filled `states` is edited or deleted. */
 export function reconcileSessionContainers(
   previous: PumpSession,
@@ -100,12 +93,11 @@ export function reconcileSessionContainers(
     return states.map(deleteContainerMilk);
   }
   const storedMl = sumBy(states, ({ container }) => container.initialMl);
-  const amounts = distributeChange(states, getStoredChangeMl(previous, edited, storedMl));
+  const changeMl = getStoredChangeMl(previous, edited, storedMl);
   // Unchanged containers are rewritten too, so they follow the later of two concurrent edits.
-  return states.map((state) => {
-    const initialMl = amounts.get(state.container.id) ?? 0;
-    return isMeasurableVolume(initialMl)
-      ? { ...state.container, initialMl, pumpedAt: getPumpedAt(edited) }
-      : deleteContainerMilk(state);
-  });
+  return distributeChange(orderBy(states, ['remainingMl'], ['desc']), changeMl).map((state) =>
+    isMeasurableVolume(state.container.initialMl)
+      ? { ...state.container, pumpedAt: getPumpedAt(edited) }
+      : deleteContainerMilk(state),
+  );
 }

@@ -95,6 +95,7 @@ export default {
     editTitle: 'Edit milk',
     amount: 'Amount',
     storedAmount: 'Amount first stored',
+    exceedsSession: 'Its session has {{amount}} for this container. For more, edit the session.',
     location: 'Where it is',
     storedLocation: 'First stored in',
     pumpedAt: 'Pumped',

@@ -31,7 +31,8 @@ function FinishedPumpForm(props: EventFormProps<'pump'>) {
   const { form, lastSession } = usePumpForm(props);
   const [start, end] = useWatch({ control: form.control, name: ['start', 'end'] });
   const activeMs = getActiveMs({ start, end, segments: getKeptSegments(event, { start, end }) });
-  const storedStates = useStashSnapshot().index.listSessionStates(event?.id ?? '');
+  const { index } = useStashSnapshot();
+  const storedStates = index.listSessionStates(event?.id ?? '');
   const isMeasured = event !== undefined && getPumpedMl(event) !== undefined;
 
   // Undoing the stop replaces the session with a running timer that has the same start.
@@ -48,7 +49,11 @@ function FinishedPumpForm(props: EventFormProps<'pump'>) {
     return toStashChanges(
       event && (storedStates.length > 0 || session.deleted)
         ? reconcileSessionContainers(event, session, storedStates)
-        : createSessionContainers(session, { destination: destination ?? undefined, splitMl }),
+        : createSessionContainers(
+            session,
+            { destination: destination ?? undefined, splitMl },
+            (containerId) => index.listContainerEvents(containerId).length > 0,
+          ),
     );
   }
 

@@ -19,6 +19,8 @@ import {
 import { ToggleRow } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { useSaveChanges } from '@hooks/useSaveChanges';
+import { useUnits } from '@hooks/useUser';
+import { formatQuantity } from '@i18n/formatQuantity';
 import type { RouteProps } from '@navigation/types';
 import { formatUseBy } from './formatStash';
 import {
@@ -33,9 +35,12 @@ export function ContainerFormScreen({ route: { params } }: RouteProps<'MilkConta
   const { t } = useTranslation('stash');
   const saveChanges = useSaveChanges();
   const now = useNow();
-  const state = useStashSnapshot().index.getState(params.containerId ?? '');
+  const units = useUnits();
+  const { index } = useStashSnapshot();
+  const state = index.getState(params.containerId ?? '');
   const [opened] = useState(state?.container);
-  const form = useContainerForm(params.babyId, opened);
+  const maxMl = state ? index.getMaxInitialMl(state.container) : Infinity;
+  const form = useContainerForm(params.babyId, opened, maxMl);
   const { control } = form;
   const values = useWatch({ control });
   // The use-by does not depend on the amount or the label, which are invalid at times while typing.
@@ -71,6 +76,11 @@ export function ContainerFormScreen({ route: { params } }: RouteProps<'MilkConta
         control={control}
         name="initialMl"
         label={t(opened ? 'form.storedAmount' : 'form.amount')}
+        errorMessages={{
+          exceeds_total: t('form.exceedsSession', {
+            amount: formatQuantity('volume', maxMl, units),
+          }),
+        }}
         quantity="volume"
         range={CONTAINER_ML_RANGE}
         accent="pump"

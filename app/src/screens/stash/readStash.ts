@@ -1,30 +1,39 @@
-import { getSupplyBabyIds, StashIndex, type Baby, type ContainerState } from '@moonwren/core';
+import {
+  getSupplyBabyIds,
+  StashIndex,
+  type Baby,
+  type ContainerState,
+  type PumpSession,
+} from '@moonwren/core';
+import { sumBy } from 'es-toolkit';
 import type { LocalDatabase } from '@sync/types';
 
 /** The stash of every baby on the device. It is complete only once `isHistoryLoaded`. */
 export interface StashSnapshot {
-  revision: number;
   index: StashIndex;
   activeStates: readonly ContainerState[];
 }
 
-const snapshots = new WeakMap<LocalDatabase, StashSnapshot>();
+const STASH_COLLECTIONS = ['milkContainers', 'milkContainerEvents', 'babyEvents'] as const;
 
-/** Returns the same object until a stash record changes. */
+const cache = new WeakMap<LocalDatabase, { revision: number; snapshot: StashSnapshot }>();
+
+/** Returns the same object until a stash record, or a session with stored milk, changes. */
 export function readStash(database: LocalDatabase): StashSnapshot {
-  const revision =
-    database.getRevision('milkContainers') + database.getRevision('milkContainerEvents');
-  const previous = snapshots.get(database);
-  if (previous?.revision === revision) {
-    return previous;
+  const revision = sumBy(STASH_COLLECTIONS, (collection) => database.getRevision(collection));
+  const cached = cache.get(database);
+  if (cached?.revision === revision) {
+    return cached.snapshot;
   }
-  const index = previous?.index ?? new StashIndex();
-  index.replaceRecords(
+  const previous = cached?.snapshot ?? { index: new StashIndex(), activeStates: [] };
+  const { index } = previous;
+  const hasChanged = index.replaceRecords(
     database.queryRecords('milkContainers'),
     database.queryRecords('milkContainerEvents'),
+    database.queryRecords('babyEvents', { types: ['pump'] }) as PumpSession[],
   );
-  const snapshot = { revision, index, activeStates: index.listActiveStates() };
-  snapshots.set(database, snapshot);
+  const snapshot = hasChanged ? { index, activeStates: index.listActiveStates() } : previous;
+  cache.set(database, { revision, snapshot });
   return snapshot;
 }
 

@@ -40,8 +40,9 @@ export function createStore(...initialRecords) {
     changedRecords.forEach((record) => records.set(record.id, record));
     const liveRecords = [...records.values()].filter(({ deleted }) => !deleted);
     index.replaceRecords(
-      liveRecords.filter((record) => !('type' in record)),
-      liveRecords.filter((record) => 'type' in record),
+      liveRecords.filter((record) => 'initialMl' in record),
+      liveRecords.filter((record) => 'containerId' in record),
+      liveRecords.filter(({ type }) => type === 'pump'),
     );
   }
   saveRecords(initialRecords);

@@ -25,11 +25,11 @@ function storeSession(splitMl = [], destination = 'fridge') {
     rightMl: 40,
   });
   const containers = createSessionContainers(session, { destination, splitMl });
-  const store = createStore(...containers);
+  const store = createStore(session, ...containers);
   function editSession(fields) {
     const edited = { ...session, ...fields };
     const states = store.index.listSessionStates(session.id);
-    store.saveRecords(reconcileSessionContainers(session, edited, states));
+    store.saveRecords([edited, ...reconcileSessionContainers(session, edited, states)]);
     session = edited;
     return store.getTotalMl();
   }
@@ -81,10 +81,67 @@ test('deleting a session keeps the milk that was combined into its container', (
   expect(editSession({ deleted: true })).toBe(30);
 });
 
-test('two devices that store one session make one container', () => {
-  const { session, saveRecords, getTotalMl } = storeSession();
-  saveRecords(createSessionContainers(session, { destination: 'freezer', splitMl: [] }));
-  expect(getTotalMl()).toBe(100);
+describe('a concurrent write', () => {
+  function storeAgain({ session, saveRecords }, splitMl) {
+    const laterSession = { ...session, updatedAt: getInstant(3) };
+    saveRecords(createSessionContainers(laterSession, { destination: 'freezer', splitMl }));
+  }
+
+  test.each([
+    [[], []],
+    [[50, 50], []],
+    [
+      [40, 30, 30],
+      [50, 50],
+    ],
+    [[], [50, 50]],
+  ])('that stores a session split into %j again, as %j, replaces it', (earlierMl, laterMl) => {
+    const store = storeSession(earlierMl);
+    storeAgain(store, laterMl);
+    expect(store.index.listActiveStates()).toMatchObject(
+      (laterMl.length > 0 ? laterMl : [100]).map((remainingMl) => ({
+        remainingMl,
+        location: 'freezer',
+      })),
+    );
+  });
+
+  test('that stores a session again still counts a draw from a replaced container', () => {
+    const store = storeSession([50, 50]);
+    store.saveRecords([buildMilkEvent(store.containers[1], 2, 'draw', { amountMl: 30 })]);
+    storeAgain(store, []);
+    expect(store.index.listActiveStates()).toMatchObject([{ remainingMl: 70 }]);
+    expect(store.editSession({ leftMl: 80 })).toBe(90);
+  });
+
+  test.each([
+    [{ leftMl: 20 }, 60],
+    [{ leftMl: 80 }, 100],
+    [{ leftMl: undefined, rightMl: undefined }, 100],
+    [{ deleted: true }, 0],
+  ])('of %j to the session alone leaves %d ml', (fields, expectedMl) => {
+    const { session, saveRecords, getTotalMl } = storeSession([50, 50]);
+    saveRecords([{ ...session, ...fields }]);
+    expect(getTotalMl()).toBe(expectedMl);
+    saveRecords([session]);
+    expect(getTotalMl()).toBe(100);
+  });
+});
+
+test('a session that is stored again does not inherit the events of its deleted container', () => {
+  const { session, containers, saveRecords, index } = storeSession();
+  saveRecords([
+    buildMilkEvent(containers[0], 2, 'move', { location: 'freezer' }),
+    { ...containers[0], deleted: true },
+  ]);
+  const hasEvents = (containerId) => index.listContainerEvents(containerId).length > 0;
+  saveRecords(createSessionContainers(session, { destination: 'room', splitMl: [] }, hasEvents));
+  expect(index.listActiveStates()).toMatchObject([{ location: 'room', useBy: getInstant(5) }]);
+});
+
+test('a container can grow only by the unstored milk of its session', () => {
+  const { containers, index } = storeSession([50, 30]);
+  expect(containers.map((container) => index.getMaxInitialMl(container))).toEqual([70, 50]);
 });
 
 test('a split adds up to the total and cannot exceed it', () => {

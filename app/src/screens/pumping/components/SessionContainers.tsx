@@ -14,10 +14,11 @@ export function SessionContainers({ states }: { states: readonly ContainerState[
   const formatAmount = (volumeMl: number) => ({
     amount: formatQuantity('volume', volumeMl, units),
   });
+  const filledStates = states.filter(({ container }) => container.initialMl > 0);
   return (
     <FieldFrame label={t('form.stored')} hint={t('form.storedHint')}>
       <ListPanel>
-        {states.map((state) => (
+        {filledStates.map((state) => (
           <ListRow
             key={state.container.id}
             icon={LOCATION_ICONS[state.location]}

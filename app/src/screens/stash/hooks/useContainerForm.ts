@@ -46,11 +46,12 @@ function createThawedRecords(container: MilkContainer, thawedAt: Instant): Conta
 
 export function validateContainerValues(
   values: Partial<ContainerValues>,
+  maxMl = Infinity,
 ): ValidationResult<ContainerRecords> {
   const { wasFrozen, thawedAt: enteredThawedAt, ...draft } = values;
   const now = getCurrentInstant();
   const thawedAt = wasFrozen && draft.initialLocation !== 'freezer' ? enteredThawedAt : undefined;
-  const inputSchema = createContainerInputSchema(draft.pumpedAt ?? now, now);
+  const inputSchema = createContainerInputSchema(draft.pumpedAt ?? now, maxMl, now);
   const inputResult = validateWithSchema(inputSchema, { ...draft, thawedAt });
   const result = inputResult.success
     ? validateDraft<MilkContainer>('milkContainers', draft)
@@ -63,7 +64,11 @@ export function validateContainerValues(
   return { success: true, record };
 }
 
-export function useContainerForm(babyId: string, container: MilkContainer | undefined) {
+export function useContainerForm(
+  babyId: string,
+  container: MilkContainer | undefined,
+  maxMl: number,
+) {
   const units = useUnits();
   const [initialValues] = useState<Partial<ContainerValues>>(
     () =>
@@ -77,8 +82,7 @@ export function useContainerForm(babyId: string, container: MilkContainer | unde
         wasFrozen: false,
       },
   );
-  return useValidatedForm<ContainerValues, ContainerRecords>(
-    initialValues,
-    validateContainerValues,
+  return useValidatedForm<ContainerValues, ContainerRecords>(initialValues, (values) =>
+    validateContainerValues(values, maxMl),
   );
 }
