@@ -17,6 +17,7 @@ export const DEFAULT_RATE_LIMITS = {
   inviteGuessesPerUser: { maxCount: 10, windowMs: SHORT_WINDOW_MS },
   inviteGuessesPerAddress: { maxCount: 100, windowMs: SHORT_WINDOW_MS },
   dailyInvitesPerUser: { maxCount: 50, windowMs: DAY_MS },
+  dailyPhotoUploadsPerUser: { maxCount: 500, windowMs: DAY_MS },
   dailyAiRequestsPerUser: { maxCount: 100, windowMs: DAY_MS },
 };
 

@@ -33,7 +33,7 @@ function getMaxBodyBytes({ headers }: Request): number {
   return byteCount;
 }
 
-export function createPhotosRouter({ database }: ServerContext): Router {
+export function createPhotosRouter({ database, rateLimiter }: ServerContext): Router {
   const router = Router();
   const budget = new UploadBudget();
   const getConnection = () => ({ orm: database.orm, now: database.getNow() });
@@ -44,7 +44,13 @@ export function createPhotosRouter({ database }: ServerContext): Router {
     await requirePhotoAuthor(getConnection(), photoRequest);
     const releaseBytes = budget.reserveBytes({ userId, byteCount: getMaxBodyBytes(request) });
     try {
-      await parseRawBody(request, response);
+      const quota = { dailyPhotoUploadsPerUser: userId };
+      await rateLimiter.consumeQuota(quota);
+      await parseRawBody(request, response).catch(async (error: unknown) => {
+        // Retries over a weak connection must not exhaust the quota.
+        await rateLimiter.refundQuota(quota);
+        throw error;
+      });
       const photo = await processPhoto(request.body ?? Buffer.alloc(0));
       await database.runTransaction((transaction) => storePhoto(transaction, photoRequest, photo));
     } finally {
