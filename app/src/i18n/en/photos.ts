@@ -28,6 +28,8 @@ export default {
     failedMessage: 'Close any other app that is using it, then try again.',
   },
   addFailed: 'That photo wasn’t added. Check that your phone has free space, then try again.',
+  moveFailed: 'Not moved. Check your connection and free space, then try again.',
+  moveUnavailable: 'Not moved. {{reason}}',
   rejection: {
     unsupported_image:
       'This file isn’t a photo Moonwren can read. Choose a JPEG, PNG, GIF or WebP.',

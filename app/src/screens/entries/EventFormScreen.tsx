@@ -25,6 +25,8 @@ interface EventFormScreenProps<Values extends FieldValues, Event extends BabyEve
   noteLabel?: string;
   /** False if the entry cannot be saved under another baby. */
   canChangeBaby?: boolean;
+  /** Completes the copy of `event` under another baby. Resolves with `undefined` to keep the form open. */
+  prepareMove?(event: Event, movedEvent: Event): Promise<Event | undefined>;
   /** Other records of the same action. Called for each written version, deleted ones included. */
   getRelatedChanges?(event: Event): DraftChange[];
   /** Runs after validation. Resolves with false to keep the form open. */
@@ -40,6 +42,7 @@ export function EventFormScreen<
   event,
   noteLabel,
   canChangeBaby = true,
+  prepareMove = async (_event, movedEvent) => movedEvent,
   getRelatedChanges,
   confirmSave,
   getToastActions,
@@ -66,7 +69,12 @@ export function EventFormScreen<
     }
     // A record never changes scope, so moving it to another baby deletes and recreates it.
     const isMoved = event !== undefined && event.babyId !== editedEvent.babyId;
-    const savedEvent = isMoved ? { ...editedEvent, id: createRecordId() } : editedEvent;
+    const savedEvent = isMoved
+      ? await prepareMove(event, { ...editedEvent, id: createRecordId() })
+      : editedEvent;
+    if (!savedEvent) {
+      return false;
+    }
     const changes = [
       ...(isMoved ? getChanges({ ...event, deleted: true }) : []),
       ...getChanges(savedEvent),

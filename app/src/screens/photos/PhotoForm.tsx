@@ -9,6 +9,7 @@ import type { EventFormProps } from '@screens/entries/types';
 import { useEventForm } from '@screens/entries/useEventForm';
 import { AddPhotoButtons } from './components/AddPhotoButtons';
 import { PhotoImage } from './components/PhotoImage';
+import { useCopyPhotoFile } from './hooks/useCopyPhotoFile';
 import { usePhotoFile } from './hooks/usePhotoFile';
 
 const PREVIEW_SIZE = 120;
@@ -44,6 +45,7 @@ function PhotoPreview({ photo }: { photo: PhotoEvent }) {
 function PhotoDetailsForm(props: EventFormProps<'photo'> & { event: PhotoEvent }) {
   const { t } = useTranslation(['photos', 'entries']);
   const form = useEventForm('photo', props);
+  const copyPhotoFile = useCopyPhotoFile();
   return (
     <EventFormScreen
       title={t('photo')}
@@ -51,7 +53,7 @@ function PhotoDetailsForm(props: EventFormProps<'photo'> & { event: PhotoEvent }
       form={form}
       event={props.event}
       noteLabel={t('caption')}
-      canChangeBaby={false}>
+      prepareMove={copyPhotoFile}>
       <PhotoPreview photo={props.event} />
       <ChipField
         control={form.control}
