@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 import { useSaveChanges } from '@hooks/useSaveChanges';
 import { useServices, useSession } from '@hooks/useServices';
-import { useEntryMessage } from '@screens/entries/useEntryMessage';
 import { getPhotoTransfers } from '@services/photos/photoTransfers';
 import { getCurrentInstant } from '@store/clock';
 import { displayToast } from '@store/toastStore';
@@ -41,7 +40,6 @@ export function useAddPhoto({ babyId, category }: NewPhotoFields) {
   const services = useServices();
   const { files, uploader } = getPhotoTransfers(services, useSession());
   const saveChanges = useSaveChanges();
-  const getMessage = useEntryMessage();
 
   async function savePhoto(sourceUri: string): Promise<string | undefined> {
     const record = {
@@ -58,7 +56,6 @@ export function useAddPhoto({ babyId, category }: NewPhotoFields) {
       displayToast({ message: describePhotoRejection(rejection), isError: true });
     } else if (await saveChanges([{ collection: 'babyEvents', record }])) {
       uploader.enqueuePhoto(record);
-      displayToast({ message: getMessage('saved', t('photo'), babyId) });
       return record.id;
     }
     await files.removePhoto(record);
