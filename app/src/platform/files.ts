@@ -6,7 +6,7 @@ export interface FileTransfer {
 
 /** The app's private files. Each `path` is relative; parent directories are created as needed. */
 export interface FileStore {
-  /** Copies the temporary file at `sourceUri` to `path`. */
+  /** Copies the file at `sourceUri` to `path`. */
   importFile(sourceUri: string, path: string): Promise<{ sizeBytes: number }>;
   /** Resolves with a URI that `Image` can load, or `undefined` if `path` does not exist. */
   getUri(path: string): Promise<string | undefined>;

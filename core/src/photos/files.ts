@@ -14,7 +14,6 @@ export const PHOTO_REJECTION_CODES = [
   'payload_too_large',
   'unsupported_image',
   'too_many_pixels',
-  'not_author',
 ] as const;
 export type PhotoRejectionCode = (typeof PHOTO_REJECTION_CODES)[number];
 

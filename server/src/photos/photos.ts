@@ -11,7 +11,7 @@ import type { ProcessedPhoto } from './processPhoto';
 type Connection = Pick<Transaction, 'orm' | 'now'>;
 type PhotoRequest = PhotoKey & { userId: string };
 
-async function requirePhotoEvent(
+export async function requirePhotoEvent(
   { orm, now }: Connection,
   { userId, babyId, id }: PhotoRequest,
 ): Promise<PhotoEvent> {
@@ -19,17 +19,6 @@ async function requirePhotoEvent(
   const event = await findRecord(orm, babyId, 'babyEvents', id);
   if (event?.type !== 'photo') {
     throw new HttpError(404, 'not_found', `The baby has no photo event with id ${id}`);
-  }
-  return event;
-}
-
-export async function requirePhotoAuthor(
-  connection: Connection,
-  request: PhotoRequest,
-): Promise<PhotoEvent> {
-  const event = await requirePhotoEvent(connection, request);
-  if (event.authorId !== request.userId) {
-    throw new HttpError(403, 'not_author', 'Only the author of a photo event can upload its file');
   }
   return event;
 }
@@ -66,7 +55,7 @@ export async function storePhoto(
     throw new HttpError(403, 'forbidden', NOT_A_MEMBER_MESSAGE);
   }
   // The event or the membership may have been deleted during the upload.
-  const event = await requirePhotoAuthor(transaction, request);
+  const event = await requirePhotoEvent(transaction, request);
   const storedImage = await findPhotoBytes(transaction.orm, event, 'image');
   if (!storedImage) {
     await transaction.orm

@@ -6,7 +6,7 @@ import { getUserId } from '../auth/middleware';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { parseInput } from '../http/input';
-import { readPhoto, requirePhotoAuthor, storePhoto } from './photos';
+import { readPhoto, requirePhotoEvent, storePhoto } from './photos';
 import { processPhoto } from './processPhoto';
 import { UploadBudget } from './uploadBudget';
 
@@ -41,7 +41,7 @@ export function createPhotosRouter({ database, rateLimiter }: ServerContext): Ro
   router.put(PHOTO_ROUTE, async (request, response) => {
     const photoRequest = parsePhotoRequest(request, response);
     const { userId } = photoRequest;
-    await requirePhotoAuthor(getConnection(), photoRequest);
+    await requirePhotoEvent(getConnection(), photoRequest);
     const releaseBytes = budget.reserveBytes({ userId, byteCount: getMaxBodyBytes(request) });
     try {
       const quota = { dailyPhotoUploadsPerUser: userId };

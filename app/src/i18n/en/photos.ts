@@ -36,7 +36,6 @@ export default {
     payload_too_large: 'This file is over {{megabytes}} MB. Choose a smaller one.',
     too_many_pixels:
       'This picture is too wide or tall. Choose one under {{megapixels}} megapixels, or crop it.',
-    not_author: 'This entry now belongs to another caregiver. Add the photo as a new entry.',
   },
   upload: {
     waiting: { label: 'Waiting', message: 'Saved on this phone. It will upload by itself.' },

@@ -66,6 +66,12 @@ export class PhotoUploader {
     this.advanceQueue();
   }
 
+  /** Queues a copy of the file at `sourceUri` as the original of `photo`. */
+  async enqueueCopy(photo: PhotoKey, sourceUri: string): Promise<void> {
+    await this.services.platform.files.importFile(sourceUri, this.files.getPath(photo, 'original'));
+    this.enqueuePhoto(photo);
+  }
+
   dequeuePhoto(photoId: string): void {
     if (this.uploads.delete(photoId) && this.getRejection(photoId)) {
       this.setRejection(photoId, undefined);

@@ -3,6 +3,7 @@ import type { AppServices, UserSession } from '../types';
 import { startPhotoCleanup } from './photoCleanup';
 import { PhotoDownloader } from './PhotoDownloader';
 import { PhotoFiles } from './PhotoFiles';
+import { startPhotoRecovery } from './photoRecovery';
 import { PhotoUploader } from './PhotoUploader';
 
 function createPhotoTransfers(services: AppServices, session: UserSession) {
@@ -26,9 +27,11 @@ export function startPhotoTransfers(services: AppServices, session: UserSession)
   const { files, uploader } = getPhotoTransfers(services, session);
   const stopUploader = uploader.start();
   const stopCleanup = startPhotoCleanup(session.database, files, uploader);
+  const stopRecovery = startPhotoRecovery(services, session, files, uploader);
   return () => {
     stopUploader();
     stopCleanup();
+    stopRecovery();
   };
 }
 

@@ -5,15 +5,14 @@ import { addPhoto } from '../support/fixtures';
 import { createStatusTable } from '../support/roles';
 
 export const rows = [
-  ...['owner', 'caregiver'].map((author) => ({
+  {
     route: 'PUT /babies/:babyId/photos/:id',
-    variant: `for an event of the ${author}`,
-    createRequest: async (family) => ({
-      path: (await pushPhotoEvent(family[author], family.babyId)).path,
+    createRequest: async ({ owner, babyId }) => ({
+      path: (await pushPhotoEvent(owner, babyId)).path,
       body: await createImage().jpeg().toBuffer(),
     }),
-    expected: createStatusTable(403, { [author]: 204 }),
-  })),
+    expected: createStatusTable(403, { owner: 204, caregiver: 204 }),
+  },
   ...['image', 'thumbnail'].map((variant) => ({
     route: 'GET /babies/:babyId/photos/:id',
     variant,

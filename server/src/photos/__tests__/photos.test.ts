@@ -144,8 +144,7 @@ test('PUT is idempotent and never replaces a stored photo', async () => {
 
   const otherJpeg = await createImage(40, 30, 'red').jpeg().toBuffer();
   expectError(await owner.request('PUT', path, otherJpeg), 409, 'photo_exists');
-  await caregiver.push([editChange(change, { authorId: caregiver.userId })]);
-  expectError(await caregiver.request('PUT', path, otherJpeg), 403, 'not_author');
+  expectError(await caregiver.request('PUT', path, otherJpeg), 409, 'photo_exists');
   expect((await owner.request('GET', path)).body).toEqual(storedImage);
 });
 

@@ -12,15 +12,13 @@ import { describeUnavailablePhoto } from '../photoStatus';
  */
 export function useCopyPhotoFile() {
   const { t } = useTranslation('photos');
-  const services = useServices();
-  const { files, downloader, uploader } = getPhotoTransfers(services, useSession());
+  const { downloader, uploader } = getPhotoTransfers(useServices(), useSession());
 
   return async function copyPhotoFile(source: PhotoEvent, target: PhotoEvent) {
     try {
       const { uri, unavailableReason = 'failed' } = await downloader.loadPhoto(source, 'image');
       if (uri) {
-        await services.platform.files.importFile(uri, files.getPath(target, 'original'));
-        uploader.enqueuePhoto(target);
+        await uploader.enqueueCopy(target, uri);
         return omit(target, ['photoUri']);
       }
       const reason = describeUnavailablePhoto(unavailableReason).message;

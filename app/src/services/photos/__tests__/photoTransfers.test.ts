@@ -135,6 +135,22 @@ describe('upload', () => {
     expect(await countPending(owner)).toBe(2);
   });
 
+  test("is repeated from any member's cached image after the server loses the file", async () => {
+    const photo = await uploadPhoto(owner);
+    await syncDevices(caregiver);
+    await caregiver.downloader.loadPhoto(photo, 'image');
+    const listRows = () =>
+      server.database.query('select 1 from photos where event_id = $1', [photo.id]);
+    await server.database.query('delete from photos where event_id = $1', [photo.id]);
+    injectFaultOnce(caregiver.proxy, '/sync/pull', {
+      status: 409,
+      body: JSON.stringify({ error: { code: 'resync_required', message: 'Unknown cursor' } }),
+    });
+    await caregiver.state.session.syncEngine.syncNow();
+    await waitUntil(async () => (await listRows()).length === 1);
+    expect(countUploads(caregiver)).toBe(1);
+  });
+
   test('waits while sharing is paused', async () => {
     await server.admin.grantPremium(owner.userId, 0);
     await syncDevices(caregiver);
