@@ -15,6 +15,7 @@ import {
   test,
   type Device,
 } from './support';
+import { openHealth } from './support/health';
 
 const STALE_NOTICE = 'Someone else may have given a dose.';
 
@@ -23,12 +24,6 @@ const getButton = (page: Page, name: string | RegExp) =>
 const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const getText = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
-
-async function openHealth({ page, openTab }: Device, section = 'Now') {
-  await openTab('Log');
-  await page.getByRole('dialog').getByRole('button', { name: 'Health' }).click();
-  await page.getByRole('radio', { name: section }).click();
-}
 
 async function fillDose(page: Page, name: string, dose: string) {
   await getButton(page, 'Medicine').click();
