@@ -17,11 +17,11 @@ export function createSerialQueue() {
 /** Half a frame at 60 Hz. */
 const TIME_SLICE_MS = 8;
 
-/** Returns a function that yields to the event loop if `TIME_SLICE_MS` passed since it last did. */
-export function createYielder(): () => Promise<void> {
+/** Returns a function that yields to the event loop if `sliceMs` passed since it last did. */
+export function createYielder(sliceMs = TIME_SLICE_MS): () => Promise<void> {
   let sliceStartMs = Date.now();
   return async () => {
-    if (Math.abs(Date.now() - sliceStartMs) >= TIME_SLICE_MS) {
+    if (Math.abs(Date.now() - sliceStartMs) >= sliceMs) {
       await delay(0);
       sliceStartMs = Date.now();
     }

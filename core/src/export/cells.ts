@@ -46,15 +46,20 @@ export function formatGestationDays(dayCount: number): string {
   return `${Math.floor(dayCount / DAYS_PER_WEEK)}w ${dayCount % DAYS_PER_WEEK}d`;
 }
 
+const formatOffset = memoize((offsetMs: number) => {
+  const [, offset] = toInstant(Math.abs(offsetMs)).split(/T|:00\.000Z/);
+  return `${offsetMs < 0 ? '-' : '+'}${offset}`;
+});
+
 /** Slices an ISO string, which is several times faster than formatting with moment. */
 function splitLocalTime(instant: Instant) {
-  const offsetMs = -Math.round(new Date(instant).getTimezoneOffset()) * MINUTE_MS;
-  const [date = '', time = ''] = toInstant(Date.parse(instant) + offsetMs).split(/[TZ]/);
-  const [, offset = ''] = toInstant(Math.abs(offsetMs)).split(/T|:00\.000Z/);
+  const utcDate = new Date(instant);
+  const offsetMs = -Math.round(utcDate.getTimezoneOffset()) * MINUTE_MS;
+  const [date = '', time = ''] = toInstant(utcDate.getTime() + offsetMs).split(/[TZ]/);
   return {
     date,
     time: time.slice(0, 'HH:mm'.length),
-    timestamp: `${date} ${time.replace('.000', '')} ${offsetMs < 0 ? '-' : '+'}${offset}`,
+    timestamp: `${date} ${time.replace('.000', '')} ${formatOffset(offsetMs)}`,
   };
 }
 

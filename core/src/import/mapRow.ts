@@ -5,8 +5,7 @@ import { validateWithSchema } from '../records/validation';
 import { roundTo } from '../units';
 import { RowError } from './errors';
 import type { Layout } from './sources/layout';
-import { readTimestamp } from './timeCells';
-import { parseTimestamp } from './timestamps';
+import { findTimestamp } from './timeCells';
 import type { TrackerRow } from './TrackerRow';
 import type { ImportedEvent, ImportedRow, SkipReason } from './types';
 
@@ -50,11 +49,8 @@ function validateEvent(event: ImportedEvent): void {
 /** The start as the file wrote it: free of the device's zone, and of seconds, which spreadsheets drop. */
 function getWallClockMinute(row: TrackerRow, { timeColumn }: Layout): string | undefined {
   // A row with an epoch needs no readable local time.
-  if (parseTimestamp(row.getText(timeColumn), row.file.provenDateOrder) === undefined) {
-    return undefined;
-  }
-  const { date, time = '00:00' } = readTimestamp(row, timeColumn);
-  return `${date} ${time.slice(0, 'HH:mm'.length)}`;
+  const timestamp = findTimestamp(row, timeColumn);
+  return timestamp && `${timestamp.date} ${timestamp.time?.slice(0, 'HH:mm'.length) ?? '00:00'}`;
 }
 
 function toKeyPart(value: unknown): string {

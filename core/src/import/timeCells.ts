@@ -2,20 +2,24 @@ import { minBy } from 'es-toolkit';
 import { toInstant, toLocalInstant, type Instant } from '../time';
 import { detectDateOrder, listOccurrences, parseTimestamp, type Timestamp } from './timestamps';
 import type { TrackerRow } from './TrackerRow';
-import type { DateOrder } from './types';
 
 /** Noon stays on the same date in the most time zones. */
 const UNTIMED_CLOCK_TIME = '12:00';
 
-export function readTimestamp(row: TrackerRow, name: string): Timestamp {
-  const text = row.requireText(name);
-  const parseCell = (dateOrder?: DateOrder) =>
-    parseTimestamp(text, dateOrder) ?? row.rejectCell('invalid_time', name);
+/** Returns `undefined` if the cell is empty or invalid. */
+export function findTimestamp(row: TrackerRow, name: string): Timestamp | undefined {
+  const text = row.getText(name);
+  const { provenDateOrder } = row.file;
   // An ambiguous date is valid in both orders or in neither, so an invalid cell raises no question.
-  const timestamp = parseCell(row.file.provenDateOrder);
-  return row.file.provenDateOrder === undefined && detectDateOrder(text) === 'ambiguous'
-    ? parseCell(row.requireAnswer('dateOrder', name))
+  const timestamp = parseTimestamp(text, provenDateOrder);
+  return timestamp && provenDateOrder === undefined && detectDateOrder(text) === 'ambiguous'
+    ? parseTimestamp(text, row.requireAnswer('dateOrder', name))
     : timestamp;
+}
+
+function readTimestamp(row: TrackerRow, name: string): Timestamp {
+  row.requireText(name);
+  return findTimestamp(row, name) ?? row.rejectCell('invalid_time', name);
 }
 
 function readOccurrences(row: TrackerRow, name: string, timeZone?: string): number[] {

@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
 import moment from 'moment';
-import { DAY_MS, MINUTE_MS, toInstant, type CalendarDate } from '../time';
+import { DAY_MS, MINUTE_MS, type CalendarDate } from '../time';
 import type { DateOrder } from './types';
 
 const MONTHS_PER_YEAR = 12;
@@ -76,10 +76,10 @@ export function parseTimestamp(text: string, dateOrder?: DateOrder): Timestamp |
   const time = timeMatch ? toIsoTime(timeMatch) : '00:00:00.000';
   const offset = timeMatch?.[6]?.toUpperCase().replace(/(\d\d):?(\d\d)/, '$1:$2');
   const wallClock = `${date}T${time}`;
-  // Date.parse moves February 30 into March, so the result is compared with the input.
+  // Date.parse moves February 30 into March, so the day is compared with the input.
   const isValid =
     Number.isFinite(Date.parse(wallClock + (offset ?? 'Z'))) &&
-    toInstant(Date.parse(`${wallClock}Z`)) === `${wallClock}Z`;
+    new Date(`${wallClock}Z`).getUTCDate() === Number(date.slice(-2));
   if (!isValid) {
     return undefined;
   }

@@ -1,6 +1,9 @@
 import type { Steps } from '@moonwren/core';
 import { createYielder } from '@sync/concurrency';
 
+/** Each yield idles for several milliseconds, and the user is waiting for the result. */
+const TIME_SLICE_MS = 30;
+
 interface RunOptions {
   onProgress?(fraction: number): void;
   signal?: AbortSignal;
@@ -11,7 +14,7 @@ export async function runStepsAsync<Result>(
   steps: Steps<Result>,
   { onProgress, signal }: RunOptions = {},
 ): Promise<Result> {
-  const yieldIfDue = createYielder();
+  const yieldIfDue = createYielder(TIME_SLICE_MS);
   let step = steps.next();
   while (!step.done) {
     await yieldIfDue();
