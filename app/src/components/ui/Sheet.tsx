@@ -51,7 +51,7 @@ function SheetModal({
             styles.sheet,
             { paddingBottom: insets.bottom + SPACE.gutter, transform: [{ translateY }] },
           ]}>
-          <Row justify="space-between" style={styles.header}>
+          <Row justify="space-between" wrap={false} style={styles.header}>
             <Typography variant="heading" role="heading">
               {title}
             </Typography>

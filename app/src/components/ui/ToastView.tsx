@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clearToast, useToastState } from '@store/toastStore';
 import { CORNER, SIZE, SPACE } from '@theme/metrics';
 import { createThemedStyles } from '@theme/PaletteContext';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import { ActionButton } from './ActionButton';
 import { Row } from './Layout';
 import { Typography } from './Typography';
@@ -17,6 +18,7 @@ const MIN_TEXT_WIDTH = 150;
 
 export function ToastView() {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const toast = useToastState((state) => state.toast);
   if (toast === undefined) {
     return null;
@@ -25,7 +27,10 @@ export function ToastView() {
     <View
       role={toast.isError ? 'alert' : 'status'}
       style={[styles.toast, toast.isError && styles.error]}>
-      <Typography variant="label" tone={toast.isError ? 'danger' : 'text'} style={styles.message}>
+      <Typography
+        variant="label"
+        tone={toast.isError ? 'danger' : 'text'}
+        style={[styles.message, hasLargeText && styles.largeTextMessage]}>
         {toast.message}
       </Typography>
       <Row gap="none" justify="flex-end" wrap style={styles.actions}>
@@ -118,5 +123,6 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.accents.danger.tint,
   },
   message: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, padding: SPACE.medium },
+  largeTextMessage: { flexBasis: 'auto' },
   actions: { flexShrink: 1 },
 }));
