@@ -152,8 +152,9 @@ export function createBottleEvents(query: DrawQuery): MilkEvent[] {
       deleted: false,
     };
   });
+  // Milk that goes from the freezer to a bottle was warmed, so the rest has the shorter limit.
   const thaws = allocations
     .filter(({ state }) => isFrozen(state) && findStoredDraw(state) === undefined)
-    .map(({ state }) => createMilkEvent(state, { type: 'thaw', location: 'fridge' }, bottle.start));
+    .map(({ state }) => createMilkEvent(state, { type: 'thaw', location: 'room' }, bottle.start));
   return uniqBy([...thaws, ...draws, ...createDrawDeletions(query)], ({ id }) => id);
 }

@@ -47,14 +47,14 @@ describe('a new bottle', () => {
     expect(store.index.listActiveStates()).toMatchObject([{ remainingMl: 120 }]);
   });
 
-  test('thaws a chosen frozen container', () => {
+  test('thaws a chosen frozen container, whose rest lasts 2 hours', () => {
     const frozen = buildContainer(150, 'freezer');
     const store = createStore(frozen);
     saveBottle(store, bottle, { containerIds: [frozen.id] });
     expect(store.index.getState(frozen.id)).toMatchObject({
       remainingMl: 50,
-      location: 'fridge',
-      useBy: getInstant(74),
+      location: 'room',
+      useBy: getInstant(52),
     });
   });
 
