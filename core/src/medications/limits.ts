@@ -8,7 +8,7 @@ import {
   type CalendarDate,
   type Instant,
 } from '../time';
-import { hasCommonIngredient } from './identity';
+import { hasCommonIngredient, isSameMedicine } from './identity';
 import { hasScheduleEnded, selectLatestSchedules } from './schedules';
 import {
   DOSE_INTERVAL_HOURS_RANGE,
@@ -38,6 +38,8 @@ export interface DoseLimit {
 
 export const DOSE_HISTORY_DAY_COUNT = (DOSE_INTERVAL_HOURS_RANGE.max * HOUR_MS) / DAY_MS + 1;
 
+const PARACETAMOL = { medName: 'paracetamol' };
+const IBUPROFEN = { medName: 'ibuprofen' };
 const YOUNG_INFANT_MONTHS = 3;
 const DUPLICATE_GAP_HOURS = 1;
 const MAX_DAILY_DUPLICATE_GAP_HOURS = 6;
@@ -45,6 +47,10 @@ const MAX_DAILY_DUPLICATE_GAP_HOURS = 6;
 /** Limits compare whole minutes, so that a dose at the displayed "not before" time is in time. */
 export function getDoseTimeMs({ start }: Pick<Dose, 'start'>): number {
   return Math.floor(Date.parse(start) / MINUTE_MS) * MINUTE_MS;
+}
+
+export function isFeverMedicine(medicine: Medicine): boolean {
+  return [PARACETAMOL, IBUPROFEN].some((other) => hasCommonIngredient(other, medicine));
 }
 
 /** Returns the strictest of the UK and US limits for each fever medicine in `medicine`. */
@@ -55,8 +61,8 @@ export function getDefaultLimits(
 ): DoseLimit[] {
   const isYoungInfant = countMonthsBetween(birthDate, toLocalDate(at)) < YOUNG_INFANT_MONTHS;
   return [
-    { medicine: { medName: 'paracetamol' }, minGapHours: 4, maxDoseCount: isYoungInfant ? 2 : 4 },
-    { medicine: { medName: 'ibuprofen' }, minGapHours: 6, maxDoseCount: 3 },
+    { medicine: PARACETAMOL, minGapHours: 4, maxDoseCount: isYoungInfant ? 2 : 4 },
+    { medicine: IBUPROFEN, minGapHours: 6, maxDoseCount: 3 },
   ].filter((limit) => hasCommonIngredient(limit.medicine, medicine));
 }
 
@@ -99,7 +105,8 @@ export function getDoseLimits(
     ),
     ...activeSchedules.map(getScheduleLimit),
   ];
-  return limits.length > 0
+  // A combination can have a limit for only one of its ingredients.
+  return limits.some((limit) => isSameMedicine(limit.medicine, medicine))
     ? limits
-    : [{ medicine, minGapHours: DUPLICATE_GAP_HOURS, isHeuristic: true }];
+    : [...limits, { medicine, minGapHours: DUPLICATE_GAP_HOURS, isHeuristic: true }];
 }

@@ -53,8 +53,13 @@ export function searchMedicines(
         ...new Fuse(recents, SEARCH_OPTIONS).search(query).map(({ item }) => item),
         ...searchCatalog(query),
       ];
-  return uniqBy(matches, ({ medName, medSetId }) => `${medSetId}/${medName}`).slice(
-    0,
-    MAX_SUGGESTION_COUNT,
-  );
+  // A recent name that was typed replaces the catalog's first entry of that name.
+  const getKey = ({ medName, medSetId }: Medicine) => {
+    const name = medName.toLowerCase();
+    const namesake = matches.find(
+      (other) => other.medSetId && other.medName.toLowerCase() === name,
+    );
+    return `${medSetId ?? namesake?.medSetId}/${name}`;
+  };
+  return uniqBy(matches, getKey).slice(0, MAX_SUGGESTION_COUNT);
 }

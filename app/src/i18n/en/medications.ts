@@ -4,7 +4,8 @@ export default {
   nameRequired: 'Enter the medicine’s name.',
   nameWithIngredients: '{{name}} ({{ingredients}})',
   ingredients: 'Counted as {{ingredients}}. Check the label.',
-  unlisted: 'Not in our list. It saves as you typed it.',
+  unlisted:
+    'Not in our list. Add its active ingredient to the name, so doses of other brands count too.',
   recent: 'Recent',
   dose: 'Dose',
   dosePlaceholder: 'From the label or your doctor',
@@ -63,7 +64,7 @@ export default {
     count_one: 'The limit for {{name}} is {{count}} dose in 24 hours.',
     count_other: 'The limit for {{name}} is {{count}} doses in 24 hours.',
     duplicate: 'This may repeat a dose of {{name}} that is already logged.',
-    advice: 'If you haven’t given it yet, wait or ask a doctor.',
+    advice: 'If you haven’t given it yet, wait. If you have, call your doctor or pharmacist.',
     accept: 'It was given, log it',
     cancel: 'Don’t log',
   },

@@ -1,5 +1,7 @@
 export default {
   temperature: 'Temperature',
+  outOfRange:
+    'Enter {{min}} to {{max}}. Check the unit and measure again; if it’s really outside that, call your baby’s doctor now.',
   methodLabel: 'Method',
   newbornMethodHint: 'Under 4 weeks, use a digital thermometer in the armpit.',
   method: { armpit: 'Armpit', rectal: 'Rectal', forehead: 'Forehead', ear: 'Ear' },

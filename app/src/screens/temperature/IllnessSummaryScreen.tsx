@@ -1,6 +1,6 @@
 import {
   addDays,
-  findEpisodeStart,
+  findIllnessStart,
   toLocalDate,
   toLocalInstant,
   type Baby,
@@ -36,9 +36,14 @@ function IllnessSummary({ baby }: { baby: Baby }) {
   const today = toLocalDate(now);
   const isHistoryLoaded = useDatabaseStatus((status) => status.isHistoryLoaded);
   const readings = useIllnessReadings(baby.id, today);
+  const minDate = addDays(today, -MAX_ILLNESS_DAY_COUNT);
+  const doses = useBabyEvents({
+    babyIds: [baby.id],
+    types: ['medication'],
+    from: toLocalInstant(minDate),
+  });
   const [selectedDate, setSelectedDate] = useState<CalendarDate>();
-  const firstDate =
-    selectedDate ?? toLocalDate(findEpisodeStart(readings, readings[0]?.start ?? now));
+  const firstDate = selectedDate ?? toLocalDate(findIllnessStart(readings, doses, now));
   const events = useBabyEvents({
     babyIds: [baby.id],
     types: SUMMARY_EVENT_TYPES,
@@ -68,7 +73,7 @@ function IllnessSummary({ baby }: { baby: Baby }) {
         <DateButton
           label={t('summary.from')}
           value={firstDate}
-          minDate={addDays(today, -MAX_ILLNESS_DAY_COUNT)}
+          minDate={minDate}
           maxDate={today}
           onChange={setSelectedDate}
         />

@@ -8,20 +8,24 @@ import {
   temperatureSchema,
   toLocalDate,
 } from '@moonwren/core';
+import { mapValues } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipField, InstantField, QuantityField, SegmentedField } from '@components/form';
 import { useBabyEvents, useRecord } from '@hooks/useRecords';
+import { useUnits } from '@hooks/useUser';
 import { EventFormScreen } from '@screens/entries/EventFormScreen';
 import type { EventFormProps } from '@screens/entries/types';
 import { useEventForm } from '@screens/entries/useEventForm';
 import { AdviceNotice } from './components/AdviceNotice';
+import { formatTemperature } from './formatReading';
 import { useIllnessReadings } from './hooks/useIllnessReadings';
 
 const ARMPIT_ONLY_AGE_DAYS = 28;
 
 export function TemperatureForm(props: EventFormProps<'temperature'>) {
   const { t } = useTranslation(['temperature', 'entries']);
+  const units = useUnits();
   const [lastReading] = useBabyEvents({
     babyIds: [props.baby.id],
     types: ['temperature'],
@@ -47,6 +51,10 @@ export function TemperatureForm(props: EventFormProps<'temperature'>) {
   );
   const isEmergency = advice?.urgency === 'emergency';
   const isNewborn = countDaysBetween(birthDate, date) < ARMPIT_ONLY_AGE_DAYS;
+  const rangeMessage = t(
+    'outOfRange',
+    mapValues(TEMPERATURE_C_RANGE, (limitC) => formatTemperature(limitC, units)),
+  );
   const symptomProps = { control, name: 'symptoms', isMultiple: true } as const;
 
   return (
@@ -57,6 +65,7 @@ export function TemperatureForm(props: EventFormProps<'temperature'>) {
         label={t('temperature')}
         quantity="temperature"
         range={TEMPERATURE_C_RANGE}
+        errorMessages={{ out_of_range: rangeMessage }}
         autoFocus={props.event === undefined}
       />
       <SegmentedField

@@ -22,6 +22,7 @@ describe('findDoseConflicts', () => {
     ['Calpol', 'Tylenol', 4],
     ['Nurofen', 'Advil', 6],
     ['Zorbex', 'zorbex', 1],
+    ['Amoxil', 'Calpol and amoxicillin', 1],
   ])(
     'requires a gap between %s and %s of %d hours, in both directions',
     (firstName, secondName, gapHours) => {

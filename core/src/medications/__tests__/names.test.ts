@@ -113,6 +113,7 @@ describe('searchMedicines', () => {
   });
 
   test('lists recent medicines first, each once', () => {
+    expect(searchNames('calpol', ['calpol'])).toEqual(['calpol']);
     expect(searchNames('', ['Zorbex', 'Calpol', 'zorbex'])).toEqual(['Zorbex', 'Calpol']);
     expect(searchNames('cal', ['Vitamin D', 'Calamine lotion'])[0]).toBe('Calamine lotion');
     expect(searchNames('tylenol', ['Calpol'])).toEqual(['Tylenol']);

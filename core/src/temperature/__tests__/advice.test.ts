@@ -1,9 +1,11 @@
 import {
   EMERGENCY_ILLNESS_SYMPTOMS,
   findCurrentAdvice,
+  findIllnessStart,
   getTemperatureAdvice,
   type TemperatureReading,
 } from '..';
+import { buildDose } from '../../medications/__tests__/builders';
 import { createRecordId, validateRecord } from '../../records';
 import { addMilliseconds, HOUR_MS } from '../../time';
 import { convertToMetric } from '../../units';
@@ -124,3 +126,19 @@ describe('findCurrentAdvice', () => {
     ).toBeUndefined();
   });
 });
+
+test.each([
+  [[30], 'Calpol', 60, 60],
+  [[30], 'Vitamin D', 60, 30],
+  [[500], 'Advil', 40, 40],
+  [[1], 'Amoxicillin', 3, 24],
+])(
+  'with readings %j hours ago and %s %d hours ago, the illness starts %d hours ago',
+  (readingHours, medName, doseHours, expectedHours) => {
+    const readings = readingHours.map((hoursAgo) => buildReading(38, hoursAgo));
+    const dose = buildDose(medName, addMilliseconds(NOW, -doseHours * HOUR_MS));
+    expect(findIllnessStart(readings, [dose], NOW)).toBe(
+      addMilliseconds(NOW, -expectedHours * HOUR_MS),
+    );
+  },
+);
