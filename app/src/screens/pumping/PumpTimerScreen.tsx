@@ -3,7 +3,7 @@ import { StackActions, useIsFocused, useNavigation } from '@react-navigation/nat
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotificationPermissionNotice } from '@components/NotificationPermissionNotice';
-import { Chip, Notice } from '@components/ui';
+import { Chip, Notice, Row } from '@components/ui';
 import { useScreenAwake } from '@hooks/useScreenAwake';
 import type { RouteProps } from '@navigation/types';
 import { RequireBaby } from '@screens/babies/RequireBaby';
@@ -11,6 +11,7 @@ import { SideButtons } from '@screens/timers/components/SideButtons';
 import { TimerScreen } from '@screens/timers/components/TimerScreen';
 import { describeTimerState } from '@screens/timers/describeTimer';
 import { useTimerActions } from '@screens/timers/hooks/useTimerActions';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import { PowerPumpGuide } from './components/PowerPumpGuide';
 import { usePumpTimer } from './hooks/usePumpTimer';
 
@@ -22,6 +23,8 @@ function PumpTimer({ babyId }: { babyId: string }) {
   const navigation = useNavigation();
   const { timer, startTimer } = usePumpTimer(babyId);
   const { updateTimer } = useTimerActions();
+  // With large text, fixed content above the footer would leave no room to scroll.
+  const hasLargeText = useHasLargeText();
   const [isNextPowerPump, setIsNextPowerPump] = useState(false);
   const isPowerPump = timer ? (timer.isPowerPump ?? false) : isNextPowerPump;
   useScreenAwake(useIsFocused() && timer !== undefined);
@@ -34,6 +37,14 @@ function PumpTimer({ babyId }: { babyId: string }) {
     timer
       ? updateTimer(timer, (stored) => ({ ...stored, isPowerPump: !isPowerPump || undefined }))
       : setIsNextPowerPump(!isPowerPump);
+  const powerPumpChip = (
+    <Chip
+      accent="pump"
+      label={t('power.toggle')}
+      isSelected={isPowerPump}
+      onPress={togglePowerPump}
+    />
+  );
   const guide = timer ? (
     <PowerPumpGuide timer={timer} />
   ) : (
@@ -43,15 +54,8 @@ function PumpTimer({ babyId }: { babyId: string }) {
   return (
     <TimerScreen
       title={t('title')}
-      accessory={
-        <Chip
-          accent="pump"
-          label={t('power.toggle')}
-          isSelected={isPowerPump}
-          onPress={togglePowerPump}
-        />
-      }
-      header={isPowerPump && guide}
+      accessory={!hasLargeText && powerPumpChip}
+      header={!hasLargeText && isPowerPump && guide}
       timer={timer}
       accent="pump"
       fullRingMs={isPowerPump ? POWER_PUMP_MS : FULL_RING_MS}
@@ -64,6 +68,8 @@ function PumpTimer({ babyId }: { babyId: string }) {
       onEnterManually={() =>
         navigation.dispatch(StackActions.replace('Entry', { babyId, type: 'pump' }))
       }>
+      {hasLargeText && isPowerPump && guide}
+      {hasLargeText && <Row justify="center">{powerPumpChip}</Row>}
       {isPowerPump && timer && <NotificationPermissionNotice />}
     </TimerScreen>
   );

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, GlyphButton, Row, Screen } from '@components/ui';
 import { RequireBaby } from '@screens/babies/RequireBaby';
 import { StashList } from '@screens/stash/components/StashList';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import { PumpingOverview } from './components/PumpingOverview';
 import { usePumpTimer } from './hooks/usePumpTimer';
 
@@ -14,8 +15,9 @@ function Pumping({ babyId }: { babyId: string }) {
   const { t } = useTranslation('pumping');
   const { navigate } = useNavigation();
   const { timer, openRunningTimer } = usePumpTimer(babyId);
+  const hasLargeText = useHasLargeText();
   const accessory = (
-    <Row gap="none">
+    <Row gap="none" wrap={false}>
       <GlyphButton
         icon={ChartLine}
         label={t('trends.title')}
@@ -32,6 +34,7 @@ function Pumping({ babyId }: { babyId: string }) {
     <Row align="stretch">
       <ActionButton
         main
+        fill={hasLargeText}
         accent="pump"
         emphasis="tinted"
         label={t('addPast')}

@@ -9,6 +9,7 @@ import { useRecord } from '@hooks/useRecords';
 import { useUnits } from '@hooks/useUser';
 import { formatQuantity } from '@i18n/formatQuantity';
 import type { RouteProps } from '@navigation/types';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import { ContainerActions } from './components/ContainerActions';
 import { ContainerHistory } from './components/ContainerHistory';
 import { ContainerOverview } from './components/ContainerOverview';
@@ -25,6 +26,7 @@ function StoredMilk({ state, onSelectContainer }: StoredMilkProps) {
   const { navigate, goBack } = useNavigation();
   const { applyAction, openBottle } = useStashActions();
   const units = useUnits();
+  const hasLargeText = useHasLargeText();
   const target = useRecord('milkContainers', state.targetId);
   const isExpired = getFreshness(state, useNow()) === 'expired';
   const isUsable = hasMilk(state) && !isExpired;
@@ -35,7 +37,7 @@ function StoredMilk({ state, onSelectContainer }: StoredMilkProps) {
     <Row align="stretch">
       <ActionButton
         main
-        fill={isExpired}
+        fill={isExpired || hasLargeText}
         accent="danger"
         emphasis="tinted"
         label={t('discard')}

@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField, useField } from '@components/form';
 import { Column, LabeledInput, ListPanel, ListRow, Notice } from '@components/ui';
 import { useBabyEvents, useRecords } from '@hooks/useRecords';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import { formatMedicineName, formatUnstatedIngredients } from '../formatMedicine';
 
 type MedicineValues = Pick<Dose, 'medName' | 'medSetId' | 'dose'>;
@@ -37,6 +38,19 @@ function useSuggestions(babyId: string, text: string | undefined): MedicineSugge
     () => (text === undefined ? [] : searchMedicines(text, [...doses, ...schedules])),
     [doses, schedules, text],
   );
+}
+
+function SuggestionRow({
+  suggestion,
+  onPress,
+}: {
+  suggestion: MedicineSuggestion;
+  onPress(): void;
+}) {
+  const { t } = useTranslation('medications');
+  const detail = t(suggestion.form ? `form.${suggestion.form}` : 'recent');
+  const detailProps = useHasLargeText() ? { summary: detail } : { value: detail };
+  return <ListRow title={formatMedicineName(suggestion)} onPress={onPress} {...detailProps} />;
 }
 
 /** The name with its lookup and age cautions, and the dose, which is never filled in. */
@@ -101,10 +115,9 @@ export function MedicineFields<Values extends MedicineValues, Output>({
         {suggestions.length > 0 && (
           <ListPanel>
             {suggestions.map((suggestion) => (
-              <ListRow
+              <SuggestionRow
                 key={`${suggestion.medSetId}/${suggestion.medName}`}
-                title={formatMedicineName(suggestion)}
-                value={t(suggestion.form ? `form.${suggestion.form}` : 'recent')}
+                suggestion={suggestion}
                 onPress={() => updateMedicine(suggestion, false)}
               />
             ))}

@@ -7,9 +7,9 @@ import {
 } from '@moonwren/core';
 import Pill from 'lucide-react-native/icons/pill';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { ActionButton, ListRow, Typography } from '@components/ui';
 import { joinDetails } from '@i18n/joinDetails';
+import { useIsCompactWindow } from '@theme/WindowWidthContext';
 import { formatDoseTime, formatMedicineName } from '../formatMedicine';
 import { useDoseAttribution } from '../hooks/useDoseAttribution';
 import { useMarkGiven } from '../hooks/useMarkGiven';
@@ -24,9 +24,6 @@ interface MedicineStatusRowProps {
   /** Without it the row is read-only and has no "Mark given" button. */
   onPress?(): void;
 }
-
-/** Below this window width, divided by the font scale, the text needs the icon's space. */
-const MIN_WIDTH_FOR_ICON = 360;
 
 function MarkGivenButton({ schedule, name }: { schedule: MedicationSchedule; name: string }) {
   const { t } = useTranslation('medications');
@@ -69,7 +66,7 @@ export function MedicineStatusRow({
   onPress,
 }: MedicineStatusRowProps) {
   const { t } = useTranslation('medications');
-  const { width, fontScale } = useWindowDimensions();
+  const isCompactWindow = useIsCompactWindow();
   const getAttribution = useDoseAttribution();
   const { medicine, schedule, lastDose, doseCount, notBefore, canMarkGiven } = status;
   const summary = lastDose
@@ -81,7 +78,7 @@ export function MedicineStatusRow({
   const dueSchedule = canMarkGiven && onPress ? schedule : undefined;
   return (
     <ListRow
-      icon={width / fontScale < MIN_WIDTH_FOR_ICON ? undefined : Pill}
+      icon={isCompactWindow ? undefined : Pill}
       accent={notBefore === undefined ? 'health' : 'warning'}
       title={joinDetails(babyName, formatMedicineName(medicine), dueSchedule?.dose)}
       summary={isCompact && dueSchedule ? undefined : summary}
