@@ -1,31 +1,20 @@
-import { addDays, createRecordId, toLocalDate } from '@moonwren/core';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { getAppServices } from '@services/appServices';
-import { createUserChange } from '@services/currentUser';
-import { getCurrentInstant } from '@store/clock';
 import { SIZE } from '@theme/metrics';
-import { createMemoryPlatform } from '../../../../../dev/standIns/memoryPlatform';
-import { App } from '../../../App';
-
-jest.useFakeTimers();
+import {
+  createSignedInPlatform,
+  pressControl,
+  renderApp,
+} from '../../../__tests__/support/renderApp';
+import { pregnancy } from '../../../__tests__/support/sampleAccounts';
 
 test('Today opens the current week, and a swipe changes it', async () => {
-  const credentials = { userId: createRecordId(), accessToken: 'access', refreshToken: 'refresh' };
-  const platform = createMemoryPlatform({ credentials });
-  const { sessionStore } = getAppServices(platform);
-  await sessionStore.getState().restoreSession();
-  const { session } = sessionStore.getState();
-  const dueDate = addDays(toLocalDate(getCurrentInstant()), 81);
-  await session.database.saveChanges([
-    { collection: 'pregnancies', record: { id: createRecordId(), dueDate, status: 'active' } },
-    createUserChange(session, { mode: 'pregnant' }),
-  ]);
-  render(<App platform={platform} />);
+  const changes = [{ collection: 'pregnancies', record: pregnancy }];
+  await renderApp(await createSignedInPlatform({ user: { mode: 'pregnant' }, changes }));
 
-  fireEvent.press(await screen.findByRole('button', { name: /^Week 29 · 28w 3d/ }));
+  await pressControl(/^Week 29 · 28w 3d/);
   const pageWidth = Math.min(Dimensions.get('window').width, SIZE.maxContentWidth);
-  fireEvent.scroll(await screen.findByText('38 cm'), {
+  fireEvent.scroll(screen.getByText('38 cm'), {
     nativeEvent: { contentOffset: { x: 29 * pageWidth, y: 0 } },
   });
 
