@@ -102,6 +102,11 @@ test('a sleep, a breastfeed and a diaper are entered by hand just after midnight
   await openCategory('Sleep');
   await getButton(page, 'Enter by hand').click();
   await getButton(page, /^Start time/).click();
+  await answerPicker('09:40');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Was it 14h 40m?')).toBeVisible();
+  await getButton(page, 'Change the times').click();
+  await getButton(page, /^Start time/).click();
   await answerPicker('23:40');
   await getButton(page, /^End time/).click();
   await answerPicker('00:15');

@@ -118,6 +118,39 @@ test('a timer over 3 hours is confirmed or corrected, in any mode', async ({
   expect(await findEnd('sleep')).toBeDefined();
 });
 
+test('Today asks about a timer of over 3 hours that its notification stopped', async ({
+  createAccount,
+  openDevice,
+}) => {
+  const baby = buildBaby();
+  const start = getMinutesAgo(250);
+  const events = [
+    buildSleep(baby, { start, end: undefined }),
+    buildBreastFeed(baby, { start, end: undefined }),
+  ];
+  const account = await createAccount({ babies: [baby], events });
+  const { page, pressNotification } = await openDevice(account, {
+    permissions: { notifications: 'granted' },
+  });
+  const prompt = page.getByRole('heading', { name: /^Was it 4h/ });
+
+  await pressNotification('Sleeping', 'Stop');
+  await getButton(page, /^Yes, save 4h/).click();
+  await expect(prompt).toBeHidden();
+
+  await pressNotification('Feeding', 'Stop');
+  await expect(prompt).toBeVisible();
+  await page.reload();
+  await getButton(page, 'Change the end time').click();
+  await page.getByRole('radio', { name: '20 min' }).click();
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, /^Last feed/)).toContainText('Left · 20 min');
+  await expect(prompt).toBeHidden();
+  await expect
+    .poll(() => account.listRecords('babyEvents'))
+    .toContainEqual(expect.objectContaining({ end: addMilliseconds(start, 20 * MINUTE_MS) }));
+});
+
 test('a running entry opens its timer, which can be discarded and restored', async ({
   createAccount,
   openDevice,

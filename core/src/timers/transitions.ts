@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 import type { BabyEventOf } from '../babies/events';
 import { createRecordId } from '../records/ids';
 import { endTimerAt, type TimerEvent, type TimerType } from '../sync/timerRules';
@@ -91,6 +91,20 @@ export function moveTimerStart<Timer extends TimerEvent>(timer: Timer, start: In
       ...(segment.end && { end: getLaterInstant(segment.end, start) }),
     }));
   return { ...timer, start, segments };
+}
+
+/**
+ * Reverts a `moveTimerStart` of `originalTimer`, which restores the segments that it dropped.
+ * Returns `timer` unchanged if its segments have changed in any other way.
+ */
+export function restoreTimerStart<Timer extends TimerEvent>(
+  timer: Timer,
+  originalTimer: Timer,
+): Timer {
+  const movedSegments = getTimerSegments(moveTimerStart(originalTimer, timer.start));
+  return 'segments' in originalTimer && isEqual(getTimerSegments(timer), movedSegments)
+    ? { ...timer, start: originalTimer.start, segments: originalTimer.segments }
+    : timer;
 }
 
 /** Ends the timer at `end`, or when it was paused if that is earlier; never before its start. */

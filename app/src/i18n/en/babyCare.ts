@@ -50,6 +50,8 @@ export default {
     openTimer: 'Open timer',
     startAll: 'Start for all',
     startBoth: 'Start for both',
+    interval: 'Fell asleep: {{start}}\nWoke up: {{end}}',
+    changeTimes: 'Change the times',
   },
   diaper: {
     last: 'Last diaper',

@@ -1,4 +1,4 @@
-import { isNewborn, toLocalInstant, type Baby } from '@moonwren/core';
+import { isNewborn, TIMER_TYPES, toLocalInstant, type Baby } from '@moonwren/core';
 import { useNavigation } from '@react-navigation/native';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Scale from 'lucide-react-native/icons/scale';
@@ -11,6 +11,7 @@ import { PostpartumCard } from '@screens/pregnancy/PostpartumCard';
 import { PumpingTodayCard } from '@screens/pumping/PumpingTodayCard';
 import { SharingNotices } from '@screens/sharing/SharingNotices';
 import { DaySummary } from '@screens/timeline/components/DaySummary';
+import { LongTimerPrompt } from '@screens/timers/components/LongTimerPrompt';
 import { DiaperCard } from './components/DiaperCard';
 import { FeedCard } from './components/FeedCard';
 import { NewbornCard } from './components/NewbornCard';
@@ -29,6 +30,9 @@ function BabyToday({ baby }: { baby: Baby }) {
         <SleepCard baby={baby} />
         <DiaperCard baby={baby} />
       </DueMedicines>
+      {TIMER_TYPES.map((type) => (
+        <LongTimerPrompt key={type} baby={baby} type={type} />
+      ))}
       {isNewborn(baby, toLocalInstant(today)) && <NewbornCard baby={baby} />}
       <PumpingTodayCard />
       <Panel title={t('today.title')}>

@@ -30,11 +30,20 @@ export function TimerEndScreen({ navigation, route }: RouteProps<'TimerEnd'>) {
   const now = useNow();
   const { database } = useSession();
   const { saveStop } = useStopTimer();
-  const form = useRecordForm<TimerEvent>('babyEvents', { ...timer, end: now });
+  const form = useRecordForm<TimerEvent>('babyEvents', { ...timer, end: timer.end ?? now });
   const end = useWatch({ control: form.control, name: 'end' }) ?? now;
   const event = stopTimer(timer, end);
   const accent = getEventPresentation(timer.type).category;
   const lengthMinutes = timer.type === 'sleep' ? SLEEP_LENGTH_MINUTES : FEED_LENGTH_MINUTES;
+
+  function saveEnd() {
+    // Another device may have edited or stopped the timer since this screen opened.
+    const storedTimer = database.getRecord('babyEvents', timer.id);
+    return saveStop(
+      getRunningVersion(database, timer) ?? { ...timer, note: (storedTimer ?? timer).note },
+      end,
+    );
+  }
 
   function renderLengthChip(minutes: number) {
     const chipEnd = addMilliseconds(timer.start, minutes * MINUTE_MS);
@@ -57,7 +66,7 @@ export function TimerEndScreen({ navigation, route }: RouteProps<'TimerEnd'>) {
       subtitle={t('changeEnd.started', { time: formatDayAndTime(timer.start, now) })}
       accent={accent}
       form={form}
-      onSubmit={() => saveStop(getRunningVersion(database, timer) ?? timer, end)}
+      onSubmit={saveEnd}
       onSubmitted={() => {
         navigation.goBack();
         openRouteAfterStop(event);

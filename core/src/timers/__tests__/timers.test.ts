@@ -11,6 +11,7 @@ import {
   MINUTE_MS,
   moveTimerStart,
   pauseTimer,
+  restoreTimerStart,
   stopTimer,
   switchTimerSide,
   toggleTimerSide,
@@ -95,6 +96,15 @@ describe('moveTimerStart', () => {
     const feed = moveTimerStart(startTwoSidedFeed(), getInstant(15));
 
     expect(feed.segments).toEqual([{ side: 'right', start: getInstant(15) }]);
+  });
+
+  test('restoreTimerStart restores a dropped side, unless the side was switched after the move', () => {
+    const feed = startTwoSidedFeed();
+    const movedFeed = moveTimerStart(feed, getInstant(15));
+    const switchedFeed = switchTimerSide(movedFeed, 'left', getInstant(20));
+
+    expect(restoreTimerStart(movedFeed, feed)).toEqual(feed);
+    expect(restoreTimerStart(switchedFeed, feed)).toBe(switchedFeed);
   });
 
   test('a start after a pause leaves a paused timer at zero', () => {

@@ -1,15 +1,11 @@
 import {
-  addDays,
   getActiveMs,
   getElapsedMs,
   isNapPredictionRelevant,
   isNightTime,
   MAX_WAKE_WINDOW_MS,
   MINUTE_MS,
-  NAP_HISTORY_DAYS,
   predictNextNap,
-  toLocalDate,
-  toLocalInstant,
   type BabyEventOf,
   type Instant,
 } from '@moonwren/core';
@@ -18,7 +14,6 @@ import { maxBy } from 'es-toolkit';
 import { Stopwatch } from '@components/Stopwatch';
 import { useAuthorLabel } from '@hooks/useAuthorLabel';
 import { useNow } from '@hooks/useNow';
-import { useBabyEvents } from '@hooks/useRecords';
 import { formatDuration, formatTimeSince } from '@i18n/formatDuration';
 import { formatClockRange, formatClockTime } from '@i18n/formatTime';
 import { i18n } from '@i18n/i18n';
@@ -26,6 +21,7 @@ import { openEntry } from '@navigation/rootNavigation';
 import type { CareStatus } from '../components/CareCard';
 import { getSleepSummary } from '../describeEvents';
 import { useLastEvent } from './useLastEvent';
+import { useRecentSleeps } from './useRecentSleeps';
 
 type Sleep = BabyEventOf<'sleep'>;
 
@@ -66,8 +62,7 @@ export function useSleepStatus(babyId: string, runningSleep: Sleep | undefined):
   const { navigate } = useNavigation();
   const now = useNow();
   const getAuthorLabel = useAuthorLabel();
-  const from = toLocalInstant(addDays(toLocalDate(now), -NAP_HISTORY_DAYS - 1));
-  const recentSleeps = useBabyEvents({ babyIds: [babyId], types: ['sleep'], from });
+  const recentSleeps = useRecentSleeps(babyId);
   const lastStartedSleep = useLastEvent(babyId, ['sleep']);
   const onOpen = () => navigate('Sleep', { babyId });
 

@@ -1,30 +1,22 @@
 import {
-  addDays,
   getElapsedMs,
   isNapPredictionRelevant,
   isNightTime,
   isRunningTimer,
-  NAP_HISTORY_DAYS,
   predictNextNap,
-  toLocalDate,
-  toLocalInstant,
 } from '@moonwren/core';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Typography } from '@components/ui';
 import { useNow } from '@hooks/useNow';
-import { useBabyEvents } from '@hooks/useRecords';
 import { formatDuration } from '@i18n/formatDuration';
 import { formatClockRange } from '@i18n/formatTime';
+import { useRecentSleeps } from '@screens/babyCare/hooks/useRecentSleeps';
 
 export function NextNapRow({ babyId }: { babyId: string }) {
   const { t } = useTranslation('babyInsights', { keyPrefix: 'nap' });
   const now = useNow();
-  const events = useBabyEvents({
-    babyIds: [babyId],
-    types: ['sleep'],
-    from: toLocalInstant(addDays(toLocalDate(now), -NAP_HISTORY_DAYS - 1)),
-  });
+  const events = useRecentSleeps(babyId);
   const prediction = predictNextNap({ events, now });
   if (prediction === undefined || !isNapPredictionRelevant(prediction, now)) {
     const awakeReason = prediction ? 'needsDaytimeWake' : 'needsSleeps';

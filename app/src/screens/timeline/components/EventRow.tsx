@@ -1,6 +1,5 @@
 import type { BabyEvent } from '@moonwren/core';
 import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { ListRow, Typography } from '@components/ui';
 import { useAuthorLabel } from '@hooks/useAuthorLabel';
 import { useUnits } from '@hooks/useUser';
@@ -8,10 +7,9 @@ import { formatClockTime } from '@i18n/formatTime';
 import { joinDetails } from '@i18n/joinDetails';
 import { openEntry } from '@navigation/rootNavigation';
 import { getEventPresentation } from '@screens/entries/presentations';
+import { useIsCompactWindow } from '@theme/WindowWidthContext';
 
 const NOTE_LINE_COUNT = 2;
-/** Below this window width, at the default text size, the time moves under the summary. */
-const MIN_TIME_COLUMN_WINDOW_WIDTH = 360;
 
 interface EventRowProps {
   event: BabyEvent;
@@ -26,8 +24,7 @@ export const EventRow = memo(function EventRowView({ event, timeLabel }: EventRo
   const presentation = getEventPresentation(event.type);
   const summary = joinDetails(presentation.getSummary(event, units), getAuthorLabel(event));
   const time = timeLabel ?? formatClockTime(event.start);
-  const { width, fontScale } = useWindowDimensions();
-  const hasTimeColumn = width / fontScale >= MIN_TIME_COLUMN_WINDOW_WIDTH;
+  const hasTimeColumn = !useIsCompactWindow();
   return (
     <ListRow
       icon={presentation.icon}

@@ -1,4 +1,10 @@
-import { moveTimerStart, toLocalDate, type Instant, type TimerEvent } from '@moonwren/core';
+import {
+  moveTimerStart,
+  restoreTimerStart,
+  toLocalDate,
+  type Instant,
+  type TimerEvent,
+} from '@moonwren/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InstantInput } from '@components/form';
@@ -8,18 +14,21 @@ import { formatClockTime, formatDayAndTime } from '@i18n/formatTime';
 import { getCurrentInstant } from '@store/clock';
 import { useTimerActions } from '../hooks/useTimerActions';
 
-/** Each valid choice is saved at once. */
+/** Each valid choice is saved at once, and replaces the previous choice. */
 function TimerStartSheet({ timer, onClose }: { timer: TimerEvent; onClose(): void }) {
   const { t } = useTranslation(['timers', 'common', 'entries', 'form']);
   const now = useNow();
   const { updateTimer } = useTimerActions();
+  const [openedTimer] = useState(timer);
   const [futureStart, setFutureStart] = useState<Instant>();
 
   function changeStart(start: Instant) {
     const isFuture = start > getCurrentInstant();
     setFutureStart(isFuture ? start : undefined);
     if (!isFuture) {
-      void updateTimer(timer, (runningTimer) => moveTimerStart(runningTimer, start));
+      void updateTimer(timer, (runningTimer) =>
+        moveTimerStart(restoreTimerStart(runningTimer, openedTimer), start),
+      );
     }
   }
 

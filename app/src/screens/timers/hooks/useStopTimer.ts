@@ -1,6 +1,5 @@
 import {
   createRecordId,
-  getElapsedMs,
   isLongTimer,
   stopTimer,
   type BabyEvent,
@@ -10,13 +9,12 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useSaveChanges } from '@hooks/useSaveChanges';
 import { useSession } from '@hooks/useServices';
-import { formatDuration } from '@i18n/formatDuration';
-import { formatDayAndTime } from '@i18n/formatTime';
 import { openEntry, rootNavigation } from '@navigation/rootNavigation';
 import { useEntryMessage } from '@screens/entries/useEntryMessage';
 import { getCurrentInstant } from '@store/clock';
 import { requestConfirmation } from '@store/confirmationStore';
 import type { ToastAction } from '@store/toastStore';
+import { describeLongTimer } from '../describeTimer';
 import { findRunningTimer, getRunningVersion } from '../runningTimers';
 import { openRouteAfterStop } from '../timerNavigation';
 import { getTimerPresentation } from '../timerPresentations';
@@ -70,17 +68,12 @@ export function useStopTimer() {
     event: TimerEvent,
     leaveScreen?: () => void,
   ): Promise<boolean> {
-    const duration = formatDuration(getElapsedMs(event.start, event.end ?? event.start));
+    const babyName = database.getRecord('babies', event.babyId)?.name;
+    const { changeLabel, ...confirmation } = describeLongTimer(event, babyName);
     return requestConfirmation({
-      title: t('longTimer.title', { duration }),
-      message: t('longTimer.message', {
-        name: database.getRecord('babies', event.babyId)?.name,
-        entry: t(`${event.type}.entry`),
-        time: formatDayAndTime(event.start, getCurrentInstant()),
-      }),
-      confirmLabel: t('longTimer.confirm', { duration }),
+      ...confirmation,
       alternative: {
-        label: t('longTimer.changeEnd'),
+        label: changeLabel,
         onPress() {
           leaveScreen?.();
           rootNavigation.navigate('TimerEnd', { timer });

@@ -1,6 +1,7 @@
 import {
   addMilliseconds,
   getActiveMs,
+  isLongTimer,
   isTimerEvent,
   isTimerPaused,
   stopTimer,
@@ -12,6 +13,7 @@ import { joinDetails } from '@i18n/joinDetails';
 import { createRouteData } from '@navigation/notificationRoute';
 import { describeTimerState } from '@screens/timers/describeTimer';
 import { getTimerPresentation } from '@screens/timers/timerPresentations';
+import { getUnconfirmedStopKey, type UnconfirmedStop } from '@screens/timers/unconfirmedStops';
 import { getCurrentInstant } from '@store/clock';
 import type { LocalDatabase } from '@sync/types';
 import type { NotificationActions, NotificationPlanner } from '../types';
@@ -48,10 +50,16 @@ export const planTimerNotifications: NotificationPlanner = ({ database }, now) =
 };
 
 export const TIMER_NOTIFICATION_ACTIONS: NotificationActions = {
-  async [STOP_ACTION_ID]({ database }, { eventId }) {
+  async [STOP_ACTION_ID]({ database, devicePreferences }, { eventId }) {
     const timer = listRunningTimers(database).find(({ id }) => id === eventId);
     if (timer !== undefined) {
       const record = stopTimer(timer, getCurrentInstant());
+      if (isLongTimer(record)) {
+        const stop: UnconfirmedStop = { eventId: record.id, end: record.end };
+        devicePreferences
+          .getState()
+          .setValue(getUnconfirmedStopKey(record.babyId, record.type), stop);
+      }
       await database.saveChanges([{ collection: 'babyEvents', record }]);
     }
   },
