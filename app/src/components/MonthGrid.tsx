@@ -95,7 +95,7 @@ export function MonthGrid({ month, onChangeMonth, getDayAppearance, onPressDay }
   const nextMonth = getMonthStart(month, 1);
   return (
     <Column gap="tiny">
-      <Row justify="space-between">
+      <Row justify="space-between" wrap={false}>
         <GlyphButton
           icon={ChevronLeft}
           label={t('calendar.previousMonth')}

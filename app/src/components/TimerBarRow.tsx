@@ -1,9 +1,11 @@
 import type { Instant } from '@moonwren/core';
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
+import { MaxFontScaleContext } from '@theme/MaxFontScaleContext';
 import { CORNER, SIZE, SPACE } from '@theme/metrics';
 import type { Accent } from '@theme/palette';
 import { usePalette } from '@theme/PaletteContext';
+import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { Stopwatch } from './Stopwatch';
 import { ActionButton, Glyph, Row, Touchable, Typography } from './ui';
 
@@ -27,16 +29,18 @@ export function TimerBarRow({
 }: TimerBarRowProps) {
   const backgroundColor = usePalette().accents[accent].tint;
   return (
-    <Row style={[styles.row, { backgroundColor }]}>
-      <Touchable onPress={onOpen} style={styles.summary}>
-        <Glyph icon={icon} tone={accent} />
-        <Typography variant="strong" tone={accent} numberOfLines={1}>
-          {label}
-        </Typography>
-        <Stopwatch variant="strong" tone={accent} getDurationMs={getDurationMs} />
-      </Touchable>
-      <ActionButton {...action} accent={accent} emphasis="filled" />
-    </Row>
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <Row wrap={false} style={[styles.row, { backgroundColor }]}>
+        <Touchable onPress={onOpen} style={styles.summary}>
+          <Glyph icon={icon} tone={accent} />
+          <Typography variant="strong" tone={accent} numberOfLines={1}>
+            {label}
+          </Typography>
+          <Stopwatch variant="strong" tone={accent} getDurationMs={getDurationMs} />
+        </Touchable>
+        <ActionButton {...action} accent={accent} emphasis="filled" />
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 

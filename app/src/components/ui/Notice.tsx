@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CORNER, SIZE, SPACE } from '@theme/metrics';
 import type { Accent } from '@theme/palette';
 import { usePalette } from '@theme/PaletteContext';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import { ActionButton } from './ActionButton';
 import { Glyph } from './Glyph';
 import { Typography } from './Typography';
@@ -24,10 +25,11 @@ const MIN_TEXT_WIDTH = 210;
 /** A tinted banner. `danger` and `warning` ones are announced as alerts. */
 export function Notice({ title, message, accent = 'brand', icon, action }: NoticeProps) {
   const backgroundColor = usePalette().accents[accent].tint;
+  const hasLargeText = useHasLargeText();
   const isAlert = accent === 'danger' || accent === 'warning';
   return (
     <View style={[styles.notice, { backgroundColor }]}>
-      <View style={styles.content}>
+      <View style={[styles.content, hasLargeText && styles.largeTextContent]}>
         <Glyph icon={icon ?? (isAlert ? TriangleAlert : Info)} tone={accent} />
         <Typography variant="detail" tone={accent} role={isAlert ? 'alert' : undefined}>
           {title ? (
@@ -62,4 +64,5 @@ const styles = StyleSheet.create({
     minHeight: SIZE.target,
     padding: SPACE.medium,
   },
+  largeTextContent: { flexBasis: '100%' },
 });

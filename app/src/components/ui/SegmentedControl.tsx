@@ -55,7 +55,13 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: CORNER.control,
     backgroundColor: palette.fill,
   },
-  target: { flexGrow: 1, minHeight: SIZE.target, minWidth: SIZE.target, padding: SPACE.tiny },
+  target: {
+    flexGrow: 1,
+    minHeight: SIZE.target,
+    minWidth: SIZE.target,
+    maxWidth: '100%',
+    padding: SPACE.tiny,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useId, useState } from 'react';
 import { AccessibilityInfo, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clearToast, useToastState } from '@store/toastStore';
+import { MaxFontScaleContext } from '@theme/MaxFontScaleContext';
 import { CORNER, SIZE, SPACE } from '@theme/metrics';
 import { createThemedStyles } from '@theme/PaletteContext';
 import { useHasLargeText } from '@theme/WindowWidthContext';
@@ -15,6 +16,8 @@ const MESSAGE_TIMEOUT_MS = 3000;
 const ACTION_TIMEOUT_MS = 7000;
 /** Below this text width the actions wrap onto their own line. */
 const MIN_TEXT_WIDTH = 150;
+/** A toast cannot scroll, and must fit above the bottom bars. */
+const MAX_FONT_SCALE = 1.4;
 
 export function ToastView() {
   const styles = useStyles();
@@ -27,26 +30,28 @@ export function ToastView() {
     <View
       role={toast.isError ? 'alert' : 'status'}
       style={[styles.toast, toast.isError && styles.error]}>
-      <Typography
-        variant="label"
-        tone={toast.isError ? 'danger' : 'text'}
-        style={[styles.message, hasLargeText && styles.largeTextMessage]}>
-        {toast.message}
-      </Typography>
-      <Row gap="none" justify="flex-end" wrap style={styles.actions}>
-        {toast.actions?.map(({ label, onPress }) => (
-          <ActionButton
-            key={label}
-            label={label}
-            emphasis="plain"
-            startsLocked
-            onPress={() => {
-              clearToast();
-              onPress();
-            }}
-          />
-        ))}
-      </Row>
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <Typography
+          variant="label"
+          tone={toast.isError ? 'danger' : 'text'}
+          style={[styles.message, hasLargeText && styles.largeTextMessage]}>
+          {toast.message}
+        </Typography>
+        <Row gap="none" justify="flex-end" wrap style={styles.actions}>
+          {toast.actions?.map(({ label, onPress }) => (
+            <ActionButton
+              key={label}
+              label={label}
+              emphasis="plain"
+              startsLocked
+              onPress={() => {
+                clearToast();
+                onPress();
+              }}
+            />
+          ))}
+        </Row>
+      </MaxFontScaleContext>
     </View>
   );
 }

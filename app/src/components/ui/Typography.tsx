@@ -1,4 +1,6 @@
+import { useContext } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { MaxFontScaleContext } from '@theme/MaxFontScaleContext';
 import { getToneColor, type Tone } from '@theme/palette';
 import { usePalette } from '@theme/PaletteContext';
 import { TEXT_STYLES, type TextVariant } from '@theme/textStyles';
@@ -10,13 +12,13 @@ interface TypographyProps extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
-const DEFAULT_MAX_FONT_SCALE = 2;
 /** Large styles scale less, as the systems' own do, so that they fit at 200% text size. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   timer: 1,
   hero: 1.3,
   title: 1.4,
   figure: 1.6,
+  heading: 1.7,
 };
 
 export function Typography({
@@ -27,10 +29,11 @@ export function Typography({
   ...props
 }: TypographyProps) {
   const color = getToneColor(usePalette(), tone);
+  const maxFontScale = useContext(MaxFontScaleContext);
   const TextComponent = props['aria-live'] || props.role === 'alert' ? LiveText : Text;
   return (
     <TextComponent
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALES[variant] ?? Infinity, maxFontScale)}
       {...props}
       style={[styles.text, TEXT_STYLES[variant], { color, textAlign: align }, style]}
     />
