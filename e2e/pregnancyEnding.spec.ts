@@ -32,6 +32,14 @@ test('an ending stops pregnancy content on every device and keeps the logs reada
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Stop tracking' }).click();
   await expect(page.getByText('Here when you’re ready')).toBeVisible();
+  await expect(page.getByText('Get emergency care for heavy bleeding')).toBeVisible();
+  await openTab('Log');
+  await getRadio(page, 'Flow', 'Heavy').click();
+  await page.getByRole('button', { name: 'More symptoms' }).click();
+  await page.getByRole('checkbox', { name: 'Fever' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
+  await expect(page.getByRole('alert')).toContainText('heavy bleeding, fever');
   await expect(page.locator('body')).not.toContainText(/pregnan|baby|week|kick|movement/i);
   await expect.poll(listNotifications).toEqual([]);
   await expect

@@ -1,7 +1,16 @@
 import { createEmptyDayLog } from '@moonwren/core';
 import { range } from 'es-toolkit';
-import { expect, expectAccessible, getDaysAgo, getMinutesAgo, test } from './support';
+import {
+  expect,
+  expectAccessible,
+  getDaysAgo,
+  getLocalTime,
+  getMinutesAgo,
+  SMALL_PHONE_VIEWPORT,
+  test,
+} from './support';
 import { buildDayLogChange, buildPregnancyChange, getRadio } from './support/dayLogs';
+import { buildWellnessChanges } from './support/wellness';
 
 const user = { mode: 'pregnant' } as const;
 
@@ -31,9 +40,10 @@ test('one tap on an offline tablet logs a symptom and keeps the phone’s note',
   await expect(page.getByRole('checkbox', { name: 'Tired' })).not.toBeChecked();
   await page.getByRole('checkbox', { name: 'Heartburn' }).dblclick();
   await page.getByRole('checkbox', { name: 'Headache' }).click();
+  await expect(getRadio(page, 'Headache strength', 'Mild')).toBeChecked();
+  expect(await getChipBoxes()).toEqual(initialBoxes);
   await getRadio(page, 'Headache strength', 'Strong').click();
   await expect(page.getByRole('alert')).toContainText('Call your midwife or doctor now.');
-  expect(await getChipBoxes()).toEqual(initialBoxes);
 
   await page.reload();
   await expect(page.getByRole('alert')).toContainText('headache');
@@ -47,6 +57,29 @@ test('one tap on an offline tablet logs a symptom and keeps the phone’s note',
   await expect(phone.page.getByRole('checkbox', { name: 'Heartburn · mild' })).toBeChecked();
   await phone.openTab('Log');
   await expect(phone.page.getByRole('textbox', { name: 'Note' })).toHaveValue('Scan at 10');
+});
+
+test('last night’s signs lead Today, and a headache makes a high reading urgent', async ({
+  createAccount,
+  openDevice,
+}) => {
+  const changes = [
+    ...buildWellnessChanges([{ type: 'blood_pressure', systolicMmHg: 142, diastolicMmHg: 88 }]),
+    buildDayLogChange(1, {
+      flow: 'light',
+      symptoms: ['headache', 'thoughts_of_harm'],
+      updatedAt: getLocalTime('23:58', 1),
+    }),
+    buildDayLogChange(0, { flow: 'light' }),
+  ];
+  const { page } = await openDevice(await createAccount({ user, changes }), {
+    viewport: SMALL_PHONE_VIEWPORT,
+  });
+  await expect(page.getByRole('alert')).toHaveText([
+    /^Call emergency services now. Or call a crisis line.* checked: light bleeding.$/,
+    /^Call your midwife or doctor now.*headache.*142\/88/,
+  ]);
+  await expect(page.getByRole('alert').last()).toBeInViewport({ ratio: 1 });
 });
 
 test('Undo of a tap keeps what synced after it', async ({ createAccount, openDevice }) => {

@@ -48,8 +48,16 @@ test('a slow count warns, and stays stopped when an offline device adds to it', 
     { type: 'kick_count', kickCount: 4, start: getMinutesAgo(121) },
   ]);
   const account = await createAccount({ user, changes });
-  const { page } = await openDevice(account);
+  const { page, listNotifications } = await openDevice(account, {
+    now: getMinutesAgo(10),
+    permissions: { notifications: 'granted' },
+  });
   const tablet = await openDevice(account);
+  await expect
+    .poll(listNotifications)
+    .toContainEqual(expect.objectContaining({ title: 'Your timer has reached 2 hours' }));
+  await expect(page.getByRole('alert')).toBeHidden();
+  await page.clock.fastForward('10:00');
   await expect(page.getByRole('alert')).toContainText('fewer than 10 movements in 2 hours');
 
   await tablet.goOffline();

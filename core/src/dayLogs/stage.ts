@@ -3,6 +3,7 @@ import {
   findPregnancyOnDate,
   getGestation,
   getPregnancySpan,
+  hasRecentEnding,
   type Gestation,
 } from '../pregnancy/gestation';
 import type { Pregnancy } from '../pregnancy/schemas';
@@ -19,12 +20,14 @@ export interface LogContext {
 
 /**
  * The day of a birth is `postpartum`. No date of a pregnancy that ended without a birth is in the
- * `pregnancy` stage.
+ * `pregnancy` stage, and its first weeks afterwards are `postpartum`, for the warning signs.
  */
 export function getLogContext(pregnancies: readonly Pregnancy[], date: CalendarDate): LogContext {
   const pregnancy = findPregnancyOnDate(pregnancies, date);
   if (pregnancy && pregnancy.status !== 'ended' && getPregnancySpan(pregnancy).end !== date) {
     return { stage: 'pregnancy', gestation: getGestation(pregnancy.dueDate, date) };
   }
-  return { stage: findPostpartumPregnancy(pregnancies, date) ? 'postpartum' : 'cycle' };
+  const isPostpartum =
+    findPostpartumPregnancy(pregnancies, date) !== undefined || hasRecentEnding(pregnancies, date);
+  return { stage: isPostpartum ? 'postpartum' : 'cycle' };
 }

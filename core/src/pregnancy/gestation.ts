@@ -20,6 +20,7 @@ export const POST_TERM_START_DAYS = 294;
 const SECOND_TRIMESTER_START_DAYS = 98;
 const THIRD_TRIMESTER_START_DAYS = 196;
 const POSTPARTUM_MONTH_COUNT = 12;
+const RECOVERY_DAY_COUNT = 6 * DAYS_PER_WEEK;
 
 export const PREGNANCY_MILESTONES = [
   { name: 'secondTrimester', gestationDays: SECOND_TRIMESTER_START_DAYS },
@@ -131,4 +132,12 @@ export function findPostpartumPregnancy(
     );
   });
   return maxBy(candidates, ({ dueDate }) => Date.parse(dueDate));
+}
+
+/** True if a pregnancy ended without a birth on `date` or less than 6 weeks before it. */
+export function hasRecentEnding(pregnancies: readonly Pregnancy[], date: CalendarDate): boolean {
+  return pregnancies.some((pregnancy) => {
+    const { end = date } = getPregnancySpan(pregnancy);
+    return pregnancy.status === 'ended' && end <= date && date < addDays(end, RECOVERY_DAY_COUNT);
+  });
 }

@@ -1,3 +1,4 @@
+import type { CatalogSymptom } from '../dayLogs/catalog';
 import type { CareUrgency } from '../dayLogs/warnings';
 import type { PregnancyEventOf } from './schemas';
 
@@ -31,4 +32,17 @@ export function getBloodPressureLevel({
       systolicMmHg >= BLOOD_PRESSURE_THRESHOLDS[level].systolicMmHg ||
       diastolicMmHg >= BLOOD_PRESSURE_THRESHOLDS[level].diastolicMmHg,
   );
+}
+
+/** With one of these at any severity, a high reading cannot wait for a call later that day. */
+const PREECLAMPSIA_SYMPTOMS: readonly CatalogSymptom[] = [
+  'headache',
+  'persistent_headache',
+  'vision_changes',
+  'severe_abdominal_pain',
+  'face_or_hand_swelling',
+];
+
+export function hasPreeclampsiaSymptom(symptoms: readonly string[]): boolean {
+  return PREECLAMPSIA_SYMPTOMS.some((symptom) => symptoms.includes(symptom));
 }

@@ -7,7 +7,7 @@ export type MovementConcern = 'changed' | 'tooFew';
 
 export const TARGET_KICK_COUNT = 10;
 export const KICK_COUNTING_START_WEEKS = 28;
-const KICK_COUNT_TIMEOUT_MS = 2 * HOUR_MS;
+export const KICK_COUNT_TIMEOUT_MS = 2 * HOUR_MS;
 
 /** Adds one movement, and stops the session once it reaches `TARGET_KICK_COUNT`. */
 export function addKick(session: KickSession, now: Instant): KickSession {

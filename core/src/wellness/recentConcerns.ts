@@ -1,8 +1,7 @@
-import { DAY_MS, getElapsedMs, type Instant } from '../time';
+import { CONCERN_WINDOW_MS } from '../dayLogs/warnings';
+import { getElapsedMs, type Instant } from '../time';
 import type { PregnancyEvent } from './schemas';
 import { isWellnessTimer } from './timers';
-
-export const CONCERN_WINDOW_MS = DAY_MS;
 
 /**
  * Returns the first of `concerns` that an event within `CONCERN_WINDOW_MS` of `now` has, with the

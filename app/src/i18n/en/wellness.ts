@@ -106,6 +106,10 @@ export default {
   notification: {
     vitamin: { title: 'Daily reminder', body: 'Time for your vitamin.' },
     timer: { title: 'Timer running', body: 'Started at {{time}}' },
+    kickCountTimeout: {
+      title: 'Your timer has reached 2 hours',
+      body: 'Open it now to see what to do next.',
+    },
   },
   settings: {
     title: 'Settings',
@@ -147,6 +151,8 @@ export default {
     level: { high: 'High', severe: 'Very high' },
     warning: {
       high: 'Your blood pressure is high. Call right away with a headache, vision changes, belly pain or sudden swelling.',
+      highWithSymptom:
+        'Your blood pressure is high, and you’ve logged a headache or another warning sign. Together they need checking, day or night.',
       severe: 'Your blood pressure is very high. This can’t wait, even if you feel well.',
     },
     caption: 'Dashed lines: call the same day from 140/90. From 160/110 it’s an emergency.',

@@ -6,14 +6,14 @@ import {
   type Pregnancy,
   type PregnancyEnding,
 } from '@moonwren/core';
-import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField, FormScreen, SegmentedField, useValidatedForm } from '@components/form';
-import { Column, Notice, Typography } from '@components/ui';
+import { Column, Typography } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
 import { returnToTab } from '@navigation/rootNavigation';
 import { getCurrentInstant } from '@store/clock';
+import { RecoveryNotice } from './components/RecoveryNotice';
 import { RequireActivePregnancy } from './components/RequireActivePregnancy';
 import { useEndPregnancy } from './hooks/usePregnancyEnding';
 
@@ -54,11 +54,7 @@ function PregnancyEndingForm({ pregnancy }: { pregnancy: Pregnancy }) {
         errorMessages={{ before_pregnancy: t('beforePregnancy') }}
         {...getPregnancyEndLimits(pregnancy.dueDate, today)}
       />
-      <Notice
-        icon={HeartHandshake}
-        title={t('ending.care.title')}
-        message={t('ending.care.message')}
-      />
+      <RecoveryNotice />
     </FormScreen>
   );
 }

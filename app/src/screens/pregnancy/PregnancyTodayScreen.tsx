@@ -1,18 +1,20 @@
-import { isBirthNear, type Pregnancy } from '@moonwren/core';
+import { hasRecentEnding, isBirthNear, type Pregnancy } from '@moonwren/core';
 import { Screen } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
+import { useRecords } from '@hooks/useRecords';
 import { DueMedicines } from '@screens/medications/DueMedicines';
 import { SharingNotices } from '@screens/sharing/SharingNotices';
 import { SymptomCheckInCard } from '@screens/symptoms/SymptomCheckInCard';
-import { WellnessWarnings } from '@screens/wellness/components/WellnessWarnings';
 import { WellnessTiles } from '@screens/wellness/WellnessTiles';
 import { BirthPrompt } from './components/BirthPrompt';
 import { NoPregnancyView } from './components/NoPregnancyView';
 import { PregnancyLinks } from './components/PregnancyLinks';
 import { PregnancyTodayHeader } from './components/PregnancyTodayHeader';
+import { RecoveryNotice } from './components/RecoveryNotice';
 import { WeekCard } from './components/WeekCard';
 import { useActivePregnancy } from './hooks/useActivePregnancy';
 import { usePregnancyDeduplication } from './hooks/usePregnancyDeduplication';
+import { MaternalWarnings } from './MaternalWarnings';
 import { PostpartumCard } from './PostpartumCard';
 
 function ActivePregnancyCards({ pregnancy }: { pregnancy: Pregnancy }) {
@@ -28,22 +30,26 @@ function ActivePregnancyCards({ pregnancy }: { pregnancy: Pregnancy }) {
   );
 }
 
+function NoPregnancyCards() {
+  const isRecovering = hasRecentEnding(useRecords('pregnancies'), useCurrentDate());
+  return (
+    <>
+      <NoPregnancyView />
+      {isRecovering && <RecoveryNotice />}
+      <PostpartumCard />
+    </>
+  );
+}
+
 export function PregnancyTodayScreen() {
   const pregnancy = useActivePregnancy();
   usePregnancyDeduplication();
   return (
     <Screen kind="tab" header={<PregnancyTodayHeader hasPregnancy={pregnancy !== undefined} />}>
-      {pregnancy && <WellnessWarnings pregnancy={pregnancy} />}
+      <MaternalWarnings />
       <SharingNotices />
       <DueMedicines />
-      {pregnancy ? (
-        <ActivePregnancyCards pregnancy={pregnancy} />
-      ) : (
-        <>
-          <NoPregnancyView />
-          <PostpartumCard />
-        </>
-      )}
+      {pregnancy ? <ActivePregnancyCards pregnancy={pregnancy} /> : <NoPregnancyCards />}
     </Screen>
   );
 }

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, Column, Notice, Panel } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
-import { DayLogWarningNotice } from './components/DayLogWarningNotice';
 import { SeverityControl } from './components/SeverityControl';
 import { SymptomChip } from './components/SymptomChip';
 import { useCheckIn } from './hooks/useCheckIn';
@@ -13,7 +12,7 @@ import { useCheckIn } from './hooks/useCheckIn';
 function CheckIn({ pregnancy, today }: { pregnancy: Pregnancy; today: CalendarDate }) {
   const { t } = useTranslation('symptoms');
   const navigation = useNavigation();
-  const { dayLog, context, offeredSymptoms, isMoodLow, logSymptom, clearSymptom } = useCheckIn(
+  const { dayLog, offeredSymptoms, isMoodLow, logSymptom, clearSymptom } = useCheckIn(
     pregnancy,
     today,
   );
@@ -56,7 +55,6 @@ function CheckIn({ pregnancy, today }: { pregnancy: Pregnancy; today: CalendarDa
           )}
         </Column>
       </Panel>
-      <DayLogWarningNotice dayLog={dayLog} context={context} />
       {isMoodLow && (
         <Notice icon={HeartHandshake} title={t('lowMood.title')} message={t('lowMood.message')} />
       )}
@@ -64,7 +62,7 @@ function CheckIn({ pregnancy, today }: { pregnancy: Pregnancy; today: CalendarDa
   );
 }
 
-/** Today's one-tap check-in, followed by its warnings. Its state resets at midnight. */
+/** Today's one-tap check-in. Its state resets at midnight. */
 export function SymptomCheckInCard({ pregnancy }: { pregnancy: Pregnancy }) {
   const today = useCurrentDate();
   return <CheckIn key={today} pregnancy={pregnancy} today={today} />;

@@ -4,7 +4,7 @@ import { listGroupSymptoms } from '../catalog';
 import { setSymptom } from '../editing';
 import { hasPersistentLowMood } from '../lowMood';
 import { getLogContext } from '../stage';
-import { findDayLogWarnings } from '../warnings';
+import { findDayLogWarnings, isRecentDayLog } from '../warnings';
 
 const DUE_DATE = '2026-10-08';
 const TODAY = '2026-07-06';
@@ -26,6 +26,13 @@ test.each([
   ['tightenings', 'mild', '36w6d', undefined],
   ['tightenings', 'moderate', '36w6d', 'now'],
   ['tightenings', 'moderate', '37w0d', undefined],
+  ['cramps', 'mild', '36w6d', undefined],
+  ['cramps', 'moderate', '36w6d', 'now'],
+  ['cramps', 'moderate', '37w0d', undefined],
+  ['cramps', 'strong', '37w0d', 'now'],
+  ['back_pain', 'moderate', '36w6d', undefined],
+  ['back_pain', 'strong', '36w6d', 'now'],
+  ['back_pain', 'strong', '37w0d', undefined],
   ['itching', 'mild', '37w0d', undefined],
   ['itching', 'moderate', '37w0d', 'today'],
   ['dizziness', 'mild', '37w0d', 'now'],
@@ -35,14 +42,14 @@ test.each([
   ['constructor', 'strong', '36w6d', undefined],
 ])('%s, %s, at %s has urgency %s', (symptom, severity, contextName, expected) => {
   const dayLog = setSymptom(EMPTY_CONTENT, symptom, severity);
-  expect(findDayLogWarnings(dayLog, CONTEXTS[contextName])[0]?.urgency).toBe(expected);
+  expect(findDayLogWarnings([dayLog], CONTEXTS[contextName])[0]?.urgency).toBe(expected);
 });
 
 test.each(['36w6d', 'postpartum'])(
   'every urgent symptom warns at %s, even without a severity',
   (contextName) => {
     const symptoms = listGroupSymptoms('urgent', CONTEXTS[contextName].stage);
-    const warnings = findDayLogWarnings({ flow: 'none', symptoms }, CONTEXTS[contextName]);
+    const warnings = findDayLogWarnings([{ flow: 'none', symptoms }], CONTEXTS[contextName]);
     expect(warnings.map(({ sign }) => sign).sort()).toEqual([...symptoms].sort());
     expect(warnings[0].urgency).toBe('emergency');
   },
@@ -55,7 +62,7 @@ test.each([
   ['heavy', 'postpartum', 1],
   ['heavy', 'cycle', 0],
 ])('flow %s at %s gives %i warnings', (flow, contextName, warningCount) => {
-  expect(findDayLogWarnings({ flow, symptoms: [] }, CONTEXTS[contextName])).toHaveLength(
+  expect(findDayLogWarnings([{ flow, symptoms: [] }], CONTEXTS[contextName])).toHaveLength(
     warningCount,
   );
 });
@@ -67,7 +74,9 @@ test.each([
   ['born', '2026-10-01', 'postpartum'],
   ['born', '2027-10-01', 'cycle'],
   ['ended', '2026-09-30', 'cycle'],
-  ['ended', '2026-10-02', 'cycle'],
+  ['ended', '2026-10-01', 'postpartum'],
+  ['ended', '2026-11-11', 'postpartum'],
+  ['ended', '2026-11-12', 'cycle'],
 ])('with a pregnancy of status %s, %s is in stage %s', (status, date, stage) => {
   const pregnancy = {
     dueDate: DUE_DATE,
@@ -76,6 +85,15 @@ test.each([
     updatedAt: '2026-10-01T12:00:00.000Z',
   };
   expect(getLogContext([pregnancy], date).stage).toBe(stage);
+});
+
+test.each([
+  ['2026-07-06', '2026-07-06T00:01:00.000Z', true],
+  ['2026-07-05', '2026-07-05T12:01:00.000Z', true],
+  ['2026-07-05', '2026-07-05T12:00:00.000Z', false],
+  ['2026-07-04', '2026-07-06T11:00:00.000Z', false],
+])('at noon on July 6, the log of %s saved at %s is recent: %s', (date, updatedAt, expected) => {
+  expect(isRecentDayLog({ date, updatedAt }, `${TODAY}T12:00:00.000Z`)).toBe(expected);
 });
 
 // One character per day, ending today: a mood score, or "-" for a log without one.

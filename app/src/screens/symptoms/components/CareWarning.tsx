@@ -6,7 +6,7 @@ import type { Accent } from '@theme/palette';
 interface CareWarningProps {
   urgency: CareUrgency;
   /** One or two sentences on what needs checking. */
-  reason: string;
+  reason?: string;
 }
 
 export function getUrgencyAccent(urgency: CareUrgency): Accent {

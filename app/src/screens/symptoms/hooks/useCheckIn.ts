@@ -43,8 +43,8 @@ export function useCheckIn(pregnancy: Pregnancy, today: CalendarDate) {
   function logSymptom(symptom: string, severity?: Severity) {
     setPinnedSymptoms(offeredSymptoms);
     const entry = setSymptom(EMPTY_CONTENT, symptom, severity);
-    // The card's notice can be outside the viewport, so the toast repeats it.
-    const [warning] = findDayLogWarnings(entry, context);
+    // Today's warning can be outside the viewport, so the toast repeats it.
+    const [warning] = findDayLogWarnings([entry], context);
     const description = describeSymptom(symptom, getSeverity(entry, symptom));
     return updateDayLog(
       (current) => setSymptom(current, symptom, severity),
@@ -64,5 +64,5 @@ export function useCheckIn(pregnancy: Pregnancy, today: CalendarDate) {
   }
 
   const isMoodLow = hasPersistentLowMood(dayLogs, today);
-  return { dayLog, context, offeredSymptoms, isMoodLow, logSymptom, clearSymptom };
+  return { dayLog, offeredSymptoms, isMoodLow, logSymptom, clearSymptom };
 }

@@ -1,5 +1,4 @@
 import {
-  BLOOD_PRESSURE_URGENCIES,
   compareToRange,
   DIASTOLIC_MMHG_RANGE,
   getBloodPressureLevel,
@@ -18,6 +17,7 @@ import { useTranslation } from 'react-i18next';
 import { NumberField, SegmentedField } from '@components/form';
 import { Column, Row } from '@components/ui';
 import { CareWarning } from '@screens/symptoms/components/CareWarning';
+import { useBloodPressureWarning } from '../hooks/useBloodPressureWarning';
 import type { EntryControl } from '../hooks/useEntryForm';
 import { useWellnessPreferences } from '../hooks/useWellnessPreferences';
 
@@ -41,6 +41,7 @@ export function BloodPressureFields({ control, autoFocus }: EntryFieldsProps) {
     systolicMmHg: getPlausibleValue(systolicMmHg, SYSTOLIC_MMHG_RANGE),
     diastolicMmHg: getPlausibleValue(diastolicMmHg, DIASTOLIC_MMHG_RANGE),
   });
+  const warning = useBloodPressureWarning(level);
   const fieldProps = { control, suffix: t('unit.mmHg'), isInteger: true };
   return (
     <>
@@ -64,12 +65,7 @@ export function BloodPressureFields({ control, autoFocus }: EntryFieldsProps) {
           />
         </Column>
       </Row>
-      {level && (
-        <CareWarning
-          urgency={BLOOD_PRESSURE_URGENCIES[level]}
-          reason={t(`bloodPressure.warning.${level}`)}
-        />
-      )}
+      {warning && <CareWarning {...warning} />}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import {
   addMilliseconds,
   BLOOD_PRESSURE_LEVELS,
-  BLOOD_PRESSURE_URGENCIES,
   CONCERN_WINDOW_MS,
   findRecentConcern,
   getBloodPressureLevel,
@@ -25,6 +24,7 @@ import { formatDayAndTime } from '@i18n/formatTime';
 import { joinDetails } from '@i18n/joinDetails';
 import { CareWarning } from '@screens/symptoms/components/CareWarning';
 import { formatEventValue } from '../formatWellness';
+import { useBloodPressureWarning } from '../hooks/useBloodPressureWarning';
 import { usePregnancyEvents } from '../hooks/usePregnancyEvents';
 import { useWellnessPreferences } from '../hooks/useWellnessPreferences';
 
@@ -54,16 +54,13 @@ function ReadingWarning({
 }
 
 export function BloodPressureWarning({ pregnancyId }: { pregnancyId: string }) {
-  const { t } = useTranslation('wellness');
   const readings = useRecentEvents(pregnancyId, 'blood_pressure');
   const match = findRecentConcern(readings, BLOOD_PRESSURE_LEVELS, getBloodPressureLevel, useNow());
+  const warning = useBloodPressureWarning(match?.concern);
   return (
-    match && (
-      <ReadingWarning
-        reading={match.event}
-        urgency={BLOOD_PRESSURE_URGENCIES[match.concern]}
-        advice={t(`bloodPressure.warning.${match.concern}`)}
-      />
+    match &&
+    warning && (
+      <ReadingWarning reading={match.event} urgency={warning.urgency} advice={warning.reason} />
     )
   );
 }
@@ -118,11 +115,11 @@ export function ContractionWarning({ pregnancy, now, fallback }: TimerWarningPro
   );
 }
 
-export function WellnessWarnings({ pregnancy }: { pregnancy: Pregnancy }) {
+/** The warnings that apply only while `pregnancy` is active. */
+export function PregnancyWarnings({ pregnancy }: { pregnancy: Pregnancy }) {
   const now = useNow();
   return (
     <>
-      <BloodPressureWarning pregnancyId={pregnancy.id} />
       <MovementWarning pregnancy={pregnancy} now={now} />
       <ContractionWarning pregnancy={pregnancy} now={now} />
       <GlucoseWarning pregnancyId={pregnancy.id} />

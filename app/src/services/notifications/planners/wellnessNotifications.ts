@@ -1,12 +1,15 @@
 import {
   addDays,
+  addMilliseconds,
   findActivePregnancy,
   isWellnessTimer,
+  KICK_COUNT_TIMEOUT_MS,
   toLocalDate,
   toLocalInstant,
   type Instant,
+  type WellnessTimer,
 } from '@moonwren/core';
-import { range } from 'es-toolkit';
+import { compact, range } from 'es-toolkit';
 import { formatClockTime } from '@i18n/formatTime';
 import { i18n } from '@i18n/i18n';
 import { createRouteData } from '@navigation/notificationRoute';
@@ -47,19 +50,40 @@ function planVitaminReminders(
     }));
 }
 
-function planRunningTimers({ database }: UserSession, pregnancyId: string): LocalNotification[] {
-  return database
-    .queryRecords('pregnancyEvents', { running: true })
-    .filter(isWellnessTimer)
-    .filter((timer) => timer.pregnancyId === pregnancyId)
-    .map(({ id, type, start }) => ({
+function planTimerNotifications({
+  id,
+  type,
+  start,
+  pregnancyId,
+}: WellnessTimer): LocalNotification[] {
+  const data = createRouteData(TIMER_ROUTES[type], { pregnancyId });
+  return compact<LocalNotification | false>([
+    {
       kind: 'timer',
       id: `wellnessTimer/${id}`,
       title: t('notification.timer.title'),
       body: t('notification.timer.body', { time: formatClockTime(start) }),
       clockStart: start,
-      data: createRouteData(TIMER_ROUTES[type], { pregnancyId }),
-    }));
+      data,
+    },
+    // A count that is still running then has too few movements, and the app may be closed.
+    type === 'kick_count' && {
+      kind: 'reminder',
+      id: `kickCountTimeout/${id}`,
+      title: t('notification.kickCountTimeout.title'),
+      body: t('notification.kickCountTimeout.body'),
+      triggerAt: addMilliseconds(start, KICK_COUNT_TIMEOUT_MS),
+      data,
+    },
+  ]);
+}
+
+function planRunningTimers({ database }: UserSession, pregnancyId: string): LocalNotification[] {
+  return database
+    .queryRecords('pregnancyEvents', { running: true })
+    .filter(isWellnessTimer)
+    .filter((timer) => timer.pregnancyId === pregnancyId)
+    .flatMap(planTimerNotifications);
 }
 
 /** These show on the lock screen, so no text refers to a pregnancy. */
