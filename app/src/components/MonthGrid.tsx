@@ -102,7 +102,12 @@ export function MonthGrid({ month, onChangeMonth, getDayAppearance, onPressDay }
           repeatable
           onPress={() => onChangeMonth(getMonthStart(month, -1))}
         />
-        <Typography variant="heading" role="heading" aria-live="polite">
+        <Typography
+          variant="heading"
+          role="heading"
+          aria-live="polite"
+          align="center"
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
           {formatCalendarDate(month, 'month')}
         </Typography>
         <GlyphButton

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Column, GlyphBadge, Row, Typography } from '@components/ui';
 import type { Accent } from '@theme/palette';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 
 interface BadgeSummaryProps {
   icon: LucideIcon;
@@ -18,9 +19,10 @@ export function BadgeSummary({
   summary,
   footnote,
 }: BadgeSummaryProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap="medium">
-      <GlyphBadge icon={icon} accent={accent} />
+      {!hasLargeText && <GlyphBadge icon={icon} accent={accent} />}
       <Column gap="none" fill>
         <Typography variant="strong">{title}</Typography>
         <Typography variant="detail" tone="textSoft">

@@ -1,9 +1,9 @@
 import { getUpcomingFertileWindow, type CalendarDate, type CyclePrediction } from '@moonwren/core';
 import Flower from 'lucide-react-native/icons/flower';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column, Panel, Row, Separator, Typography } from '@components/ui';
-import { useIsCompactWindow } from '@theme/WindowWidthContext';
+import { useHasLargeText, useIsCompactWindow } from '@theme/WindowWidthContext';
 import { formatCalendarDate } from '@i18n/formatTime';
 import { formatDateInterval, formatPeriodCountdown, formatPhase } from '../formatCycle';
 import { BadgeSummary } from './BadgeSummary';
@@ -11,8 +11,6 @@ import { CycleRing } from './CycleRing';
 
 const RING_SIZE = { regular: 144, compact: 120 };
 const MAX_RING_FONT_SCALE = 1.15;
-/** Below this width, multiplied by the font scale, the text wraps under the ring. */
-const MIN_TEXT_WIDTH = 112;
 
 interface CycleCardProps {
   prediction: CyclePrediction;
@@ -36,8 +34,8 @@ function FertileWindow({ prediction, today }: CycleCardProps) {
 
 export function CycleCard({ prediction, today }: CycleCardProps) {
   const { t } = useTranslation('cycle');
-  const { width, fontScale } = useWindowDimensions();
-  const ringSize = RING_SIZE[useIsCompactWindow() ? 'compact' : 'regular'];
+  const hasLargeText = useHasLargeText();
+  const ringSize = RING_SIZE[useIsCompactWindow() && !hasLargeText ? 'compact' : 'regular'];
   const { cycleDay, phase, daysUntilPeriod, nextPeriodStart } = prediction;
   const countdown = formatPeriodCountdown(daysUntilPeriod);
   const expectedDate = t(daysUntilPeriod < 0 ? 'nextPeriod.lateDate' : 'nextPeriod.upcomingDate', {
@@ -60,10 +58,7 @@ export function CycleCard({ prediction, today }: CycleCardProps) {
           </Typography>
           <Typography variant="hero">{cycleDay}</Typography>
         </CycleRing>
-        <Column
-          gap="tiny"
-          fill
-          style={{ minWidth: Math.min(MIN_TEXT_WIDTH * fontScale, width - ringSize) }}>
+        <Column gap="tiny" fill style={hasLargeText && styles.belowRing}>
           <Typography variant="label" tone={phase}>
             {formatPhase(phase)}
           </Typography>
@@ -78,3 +73,5 @@ export function CycleCard({ prediction, today }: CycleCardProps) {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ belowRing: { minWidth: '100%' } });

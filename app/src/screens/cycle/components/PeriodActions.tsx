@@ -5,6 +5,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Row } from '@components/ui';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import { useSavePeriod } from '../hooks/useSavePeriod';
 
 const ACTION_ICONS = { start: Droplet, end: Check, edit: Pencil };
@@ -19,6 +20,7 @@ export function PeriodActions({ history, action }: PeriodActionsProps) {
   const { t } = useTranslation('cycle', { keyPrefix: 'action' });
   const { navigate } = useNavigation();
   const savePeriod = useSavePeriod(history);
+  const hasLargeText = useHasLargeText();
   const { type, period } = action;
   const { today } = history;
   const start = period?.start ?? today;
@@ -33,6 +35,7 @@ export function PeriodActions({ history, action }: PeriodActionsProps) {
       {type !== 'edit' && (
         <ActionButton
           main
+          fill={hasLargeText}
           emphasis="tinted"
           accent="menstrual"
           label={t(period ? 'editDates' : 'addPast')}

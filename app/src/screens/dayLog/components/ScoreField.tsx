@@ -6,6 +6,7 @@ import { useField } from '@components/form';
 import { ActionButton, Row, Touchable, Typography } from '@components/ui';
 import { CORNER, SIZE, SPACE } from '@theme/metrics';
 import { usePalette } from '@theme/PaletteContext';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import type { DayLogFormState, DayLogValues } from '../hooks/useDayLogForm';
 import { getScoreLabel, SCORE_ACCENTS, SCORES } from '../scores';
 
@@ -54,6 +55,7 @@ function ScoreOptions({ name, value, onChange }: ScoreControlProps) {
   const { t } = useTranslation('dayLog');
   const accent = SCORE_ACCENTS[name];
   const backgroundColor = usePalette().accents[accent].tint;
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap="none" role="radiogroup" aria-label={t(`score.${name}.label`)}>
       {SCORES.map((score) => {
@@ -75,7 +77,7 @@ function ScoreOptions({ name, value, onChange }: ScoreControlProps) {
                 align="center"
                 numberOfLines={1}
                 adjustsFontSizeToFit>
-                {level}
+                {hasLargeText ? score : level}
               </Typography>
             </View>
           </Touchable>
@@ -89,6 +91,8 @@ function ScoreOptions({ name, value, onChange }: ScoreControlProps) {
 export function ScoreField({ form, name }: { form: DayLogFormState; name: ScoreName }) {
   const { t } = useTranslation('dayLog');
   const label = t(`score.${name}.label`);
+  // With large text the options display numbers, so the header names the level.
+  const valueKey = useHasLargeText() ? 'scoreOption' : 'scoreValue';
   const { value, setValue } = useField<number, DayLogValues, DayLog>({
     control: form.control,
     name,
@@ -102,7 +106,11 @@ export function ScoreField({ form, name }: { form: DayLogFormState; name: ScoreN
           <Typography variant="detail" tone="textMuted">
             {value === undefined
               ? t('scoreUnset')
-              : t('scoreValue', { score: value, max: SCORE_RANGE.max })}
+              : t(valueKey, {
+                  level: getScoreLabel(name, value),
+                  score: value,
+                  max: SCORE_RANGE.max,
+                })}
           </Typography>
         </Row>
         {value !== undefined && (
