@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, Screen } from '@components/ui';
 import { ModeTodayHeader } from '@screens/babies/ModeTodayHeader';
 import { DueMedicines } from '@screens/medications/DueMedicines';
+import { MaternalWarnings } from '@screens/pregnancy/MaternalWarnings';
 import { PostpartumCard } from '@screens/pregnancy/PostpartumCard';
 import { SharingNotices } from '@screens/sharing/SharingNotices';
 import { CycleCard } from './components/CycleCard';
@@ -22,6 +23,7 @@ export function CycleTodayScreen() {
       kind="tab"
       header={<ModeTodayHeader title={t('title')} shortTitle={t('shortTitle')} />}
       footer={action && <PeriodActions history={history} action={action} />}>
+      <MaternalWarnings />
       <SharingNotices />
       <DueMedicines />
       {prediction ? (
