@@ -85,5 +85,5 @@ export function RangeFields({
 }
 
 const styles = StyleSheet.create({
-  dateField: { flexGrow: 1 },
+  dateField: { flexGrow: 1, flexShrink: 1 },
 });

@@ -3,8 +3,10 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { GlyphButton, ListPanel, ListRow, Typography } from '@components/ui';
+import { StyleSheet } from 'react-native';
+import { Column, GlyphButton, ListPanel, ListRow, Typography } from '@components/ui';
 import { joinDetails } from '@i18n/joinDetails';
+import { SPACE } from '@theme/metrics';
 import type { ImportFile } from '../buildPreview';
 
 function FileRow({ file, onRemove }: { file: ImportFile; onRemove(): void }) {
@@ -12,24 +14,26 @@ function FileRow({ file, onRemove }: { file: ImportFile; onRemove(): void }) {
   const { csv, failure } = file;
   const name = file.name || t('unnamedFile');
   return (
-    <ListRow
-      icon={failure ? TriangleAlert : FileSpreadsheet}
-      accent={failure ? 'danger' : 'brand'}
-      title={name}
-      summary={
-        csv &&
-        joinDetails(t(`source.${csv.source}`), csv.childNames.length === 1 && csv.childNames[0])
-      }
-      action={<GlyphButton icon={X} label={t('removeFile', { name })} onPress={onRemove} />}>
+    <Column gap="none">
+      <ListRow
+        icon={failure ? TriangleAlert : FileSpreadsheet}
+        accent={failure ? 'danger' : 'brand'}
+        title={name}
+        summary={
+          csv &&
+          joinDetails(t(`source.${csv.source}`), csv.childNames.length === 1 && csv.childNames[0])
+        }
+        action={<GlyphButton icon={X} label={t('removeFile', { name })} onPress={onRemove} />}
+      />
       {failure && (
-        <Typography variant="detail" tone="danger" role="alert">
+        <Typography variant="detail" tone="danger" role="alert" style={styles.failure}>
           {t(`fileError.${failure.code}`, {
             detail: failure.detail,
             megabytes: MAX_IMPORT_MEGABYTES,
           })}
         </Typography>
       )}
-    </ListRow>
+    </Column>
   );
 }
 
@@ -48,3 +52,7 @@ export function FileList({
     </ListPanel>
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { paddingBottom: SPACE.medium },
+});
