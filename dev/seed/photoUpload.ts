@@ -1,5 +1,15 @@
+import { memoize } from 'es-toolkit';
 import sharp from 'sharp';
 import { drawSamplePicture } from '../standIns/samplePicture';
+
+/** Rasterizing costs far more than uploading, so a large gallery repeats its pictures. */
+const VARIANT_COUNT = 16;
+
+const renderPicture = memoize((variant: number) =>
+  sharp(Buffer.from(drawSamplePicture(variant)))
+    .jpeg()
+    .toBuffer(),
+);
 
 /** Uploads a drawn JPEG for a photo event that is already on the server. */
 export async function uploadSamplePhoto(
@@ -8,9 +18,7 @@ export async function uploadSamplePhoto(
   photo: { id: string; babyId: string },
   variant = 0,
 ): Promise<void> {
-  const jpeg = await sharp(Buffer.from(drawSamplePicture(variant)))
-    .jpeg()
-    .toBuffer();
+  const jpeg = await renderPicture(variant % VARIANT_COUNT);
   const response = await fetch(`${apiUrl}/babies/${photo.babyId}/photos/${photo.id}`, {
     method: 'PUT',
     headers: { Authorization: `Bearer ${accessToken}`, 'Content-Type': 'image/jpeg' },
