@@ -8,6 +8,7 @@ import { useNow } from '@hooks/useNow';
 import { formatDayAndTime } from '@i18n/formatTime';
 import type { RouteProps } from '@navigation/types';
 import { SPACE } from '@theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { MissingPhotoScreen } from './components/MissingPhotoScreen';
 import { PhotoTile } from './components/PhotoTile';
 import { ZoomablePhoto } from './components/ZoomablePhoto';
@@ -21,14 +22,20 @@ function ComparisonPane({ label, photo }: { label: string; photo: PhotoEvent }) 
   const now = useNow();
   const file = usePhotoFile(photo, 'image');
   return (
-    <Column fill gap="tiny" role="group" aria-label={label}>
-      <Typography variant="smallLabel" tone="health">
+    <Column gap="tiny" role="group" aria-label={label} style={styles.pane}>
+      <Typography variant="smallLabel" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} tone="health">
         {label}
       </Typography>
       <ZoomablePhoto photo={photo} file={file} />
       <Column gap="none">
-        <Typography variant="smallLabel">{formatDayAndTime(photo.start, now)}</Typography>
-        <Typography variant="small" tone={file.status?.accent ?? 'textSoft'} numberOfLines={1}>
+        <Typography variant="smallLabel" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {formatDayAndTime(photo.start, now)}
+        </Typography>
+        <Typography
+          variant="small"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          tone={file.status?.accent ?? 'textSoft'}
+          numberOfLines={1}>
           {file.status?.label ?? photo.note ?? formatPhotoTitle(photo)}
         </Typography>
       </Column>
@@ -52,7 +59,9 @@ export function PhotoComparisonScreen({ route: { params } }: RouteProps<'PhotoCo
 
   const footer = (
     <>
-      <Typography variant="label">{t('comparison.choose')}</Typography>
+      <Typography variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {t('comparison.choose')}
+      </Typography>
       <View role="radiogroup" aria-label={t('comparison.choose')} style={styles.candidates}>
         <FlashList
           horizontal
@@ -71,7 +80,7 @@ export function PhotoComparisonScreen({ route: { params } }: RouteProps<'PhotoCo
   );
   return (
     <Screen scrollable={false} title={formatPhotoInterval(earlier, later)} footer={footer}>
-      <Row fill align="stretch">
+      <Row fill wrap={false} align="stretch">
         <ComparisonPane key={earlier.id} label={t('comparison.earlier')} photo={earlier} />
         <ComparisonPane key={later.id} label={t('comparison.later')} photo={later} />
       </Row>
@@ -80,6 +89,8 @@ export function PhotoComparisonScreen({ route: { params } }: RouteProps<'PhotoCo
 }
 
 const styles = StyleSheet.create({
+  // Unlike `fill`, this sets no minimum width with large text.
+  pane: { flex: 1 },
   candidates: { marginHorizontal: -SPACE.tiny, marginBottom: -SPACE.medium },
   candidate: { width: CANDIDATE_WIDTH },
 });

@@ -12,6 +12,7 @@ import { useSession } from '@hooks/useServices';
 import { formatClockTime, formatRelativeDay } from '@i18n/formatTime';
 import { joinDetails } from '@i18n/joinDetails';
 import type { RouteProps } from '@navigation/types';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import { MissingPhotoScreen } from './components/MissingPhotoScreen';
 import { PhotoStatusNotice } from './components/PhotoStatusNotice';
 import { ZoomablePhoto } from './components/ZoomablePhoto';
@@ -28,6 +29,7 @@ type PhotoViewerProps = RouteProps<'PhotoViewer'> & {
 
 function PhotoViewer({ navigation, route, photo, photos }: PhotoViewerProps) {
   const { t } = useTranslation(['photos', 'common']);
+  const hasLargeText = useHasLargeText();
   const today = useCurrentDate();
   const getAuthorLabel = useAuthorLabel();
   const file = usePhotoFile(photo, 'image');
@@ -36,7 +38,7 @@ function PhotoViewer({ navigation, route, photo, photos }: PhotoViewerProps) {
   const showPhoto = (target?: PhotoEvent) => target && navigation.setParams({ eventId: target.id });
 
   const controls = (
-    <Row>
+    <Row wrap={false}>
       <GlyphButton
         accent="health"
         icon={ChevronLeft}
@@ -49,7 +51,7 @@ function PhotoViewer({ navigation, route, photo, photos }: PhotoViewerProps) {
         main
         fill
         accent="health"
-        icon={Columns2}
+        icon={hasLargeText ? undefined : Columns2}
         label={t('comparison.title')}
         onPress={() => navigation.navigate('PhotoComparison', { babyId, eventId })}
       />
@@ -82,7 +84,9 @@ function PhotoViewer({ navigation, route, photo, photos }: PhotoViewerProps) {
       footer={
         <>
           {photo.note ? (
-            <Typography numberOfLines={CAPTION_LINE_COUNT}>{photo.note}</Typography>
+            <Typography numberOfLines={hasLargeText ? 1 : CAPTION_LINE_COUNT}>
+              {photo.note}
+            </Typography>
           ) : null}
           <PhotoStatusNotice file={file} />
           {photos.length > 1 && controls}

@@ -3,11 +3,13 @@ import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, Notice, Row } from '@components/ui';
+import { ActionButton, GlyphButton, Notice, Row, Typography } from '@components/ui';
 import { usePermission } from '@hooks/usePermission';
 import { usePlatform } from '@hooks/useServices';
 import { openEntry } from '@navigation/rootNavigation';
 import { requestPermissionOnce } from '@store/permissionStore';
+import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import { useAddPhoto, type NewPhotoFields } from '../hooks/useAddPhoto';
 
 export function AddPhotoButtons(fields: NewPhotoFields) {
@@ -15,6 +17,7 @@ export function AddPhotoButtons(fields: NewPhotoFields) {
   const navigation = useNavigation();
   const platform = usePlatform();
   const isDenied = usePermission(platform.camera) === 'denied';
+  const hasLargeText = useHasLargeText();
   const addPhoto = useAddPhoto(fields);
 
   async function openCamera() {
@@ -30,7 +33,23 @@ export function AddPhotoButtons(fields: NewPhotoFields) {
     }
   }
 
-  const buttonProps = { main: true, accent: 'health', disabled: isDenied } as const;
+  const settingsAction = {
+    label: t('common:openSettings'),
+    onPress: () => platform.openSystemSettings(),
+  };
+  // With large text, the notice and the disabled buttons would leave no height for the gallery.
+  if (isDenied && hasLargeText) {
+    return (
+      <>
+        <Typography tone="warning" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {t('permissionDenied')}
+        </Typography>
+        <ActionButton main accent="health" {...settingsAction} />
+      </>
+    );
+  }
+  const buttonProps = { accent: 'health', disabled: isDenied } as const;
+  const libraryProps = { ...buttonProps, icon: Images, label: t('library'), onPress: openLibrary };
   return (
     <>
       {isDenied && (
@@ -38,19 +57,18 @@ export function AddPhotoButtons(fields: NewPhotoFields) {
           accent="warning"
           icon={CameraOff}
           message={t('permissionDenied')}
-          action={{ label: t('common:openSettings'), onPress: () => platform.openSystemSettings() }}
+          action={settingsAction}
         />
       )}
-      <Row>
+      <Row wrap={false}>
+        {hasLargeText ? (
+          <GlyphButton {...libraryProps} />
+        ) : (
+          <ActionButton {...libraryProps} main emphasis="tinted" />
+        )}
         <ActionButton
           {...buttonProps}
-          emphasis="tinted"
-          icon={Images}
-          label={t('library')}
-          onPress={openLibrary}
-        />
-        <ActionButton
-          {...buttonProps}
+          main
           fill
           icon={Camera}
           label={t('takePhoto')}

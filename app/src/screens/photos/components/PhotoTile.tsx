@@ -8,6 +8,7 @@ import { formatClockTime, formatRelativeDay } from '@i18n/formatTime';
 import { joinDetails } from '@i18n/joinDetails';
 import { SPACE } from '@theme/metrics';
 import { createThemedStyles } from '@theme/PaletteContext';
+import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { describePhoto, formatPhotoCategory } from '../formatPhoto';
 import { usePhotoFile } from '../hooks/usePhotoFile';
 import { PhotoImage } from './PhotoImage';
@@ -17,7 +18,7 @@ const SELECTION_BORDER_WIDTH = 3;
 
 interface PhotoTileProps {
   photo: PhotoEvent;
-  /** Makes the tile a radio button. */
+  /** Makes the tile a radio button in a fixed bar. */
   isSelected?: boolean;
   onPress(photoId: string): void;
 }
@@ -31,9 +32,14 @@ export const PhotoTile = memo(function PhotoTileView({
   const today = useCurrentDate();
   const { uri, status } = usePhotoFile(photo, 'thumbnail');
   const badge = isSelected ? ({ icon: Check, accent: 'health' } as const) : uri && status;
+  const isRadio = isSelected !== undefined;
+  const labelProps = {
+    numberOfLines: 1,
+    ...(isRadio && { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE }),
+  };
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isRadio ? 'radio' : 'button'}
       aria-checked={isSelected}
       aria-label={joinDetails(describePhoto(photo), status?.label)}
       onPress={() => onPress(photo.id)}
@@ -49,10 +55,10 @@ export const PhotoTile = memo(function PhotoTileView({
           <GlyphBadge icon={badge.icon} accent={badge.accent} size={BADGE_SIZE} />
         </View>
       ) : null}
-      <Typography variant="smallLabel" numberOfLines={1}>
+      <Typography variant="smallLabel" {...labelProps}>
         {formatRelativeDay(toLocalDate(photo.start), today)}
       </Typography>
-      <Typography variant="small" tone={status?.accent ?? 'textSoft'} numberOfLines={1}>
+      <Typography variant="small" tone={status?.accent ?? 'textSoft'} {...labelProps}>
         {status?.label ?? formatPhotoCategory(photo) ?? formatClockTime(photo.start)}
       </Typography>
     </Touchable>
