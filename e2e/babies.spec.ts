@@ -20,6 +20,9 @@ test('a baby is set up, edited and deleted', async ({ createAccount, openDevice 
   await answerPicker(getDaysAgo(4));
   await page.getByRole('radio', { name: 'Girl' }).click();
   await weightField.fill('3,52');
+  await page.getByRole('radio', { name: 'Imperial' }).click();
+  await expect(page.getByRole('textbox', { name: /pounds$/ })).toHaveValue('7');
+  await page.getByRole('radio', { name: 'Metric' }).click();
   await page.getByRole('textbox', { name: 'Weeks of pregnancy' }).fill('36');
   await page.getByRole('textbox', { name: 'Extra days' }).fill('2');
   await getButton(page, 'Start tracking').click();
@@ -70,6 +73,7 @@ test('twins start together, stop apart, and an entry moves between them', async 
 
   await getButton(page, 'Feed together with Ben').click();
   await page.getByRole('heading', { name: 'Feeding Ada' }).waitFor();
+  expect(await getButton(page, 'Undo').count()).toBe(0);
   await getButton(page, 'Finish feed').click();
   await expect.poll(listNotifications).toMatchObject([{ title: 'Ben · Feeding' }]);
   await expect

@@ -15,7 +15,7 @@ interface TimerBarRowProps {
   label: string;
   getDurationMs(now: Instant): number;
   onOpen(): void;
-  action: { label: string; onPress(): unknown; 'aria-label'?: string };
+  action: { label: string; onPress(): unknown; 'aria-label'?: string; startsLocked?: boolean };
 }
 
 /** One running timer in the bar above the tabs. */

@@ -1,5 +1,5 @@
 export default {
-  tagline: 'From your cycle to their first steps. One hand, any hour.',
+  tagline: 'From your cycle to their first steps.\nOne hand, any hour.',
   features: {
     logging: 'Feeds, sleep and diapers in one tap',
     night: 'Dim at night, and works offline',

@@ -2,6 +2,8 @@ export default {
   title: 'Caregivers',
   empty: 'No caregivers yet',
   ownerIntro: 'Caregivers see and log {{name}}’s care. They never see your cycle or pregnancy.',
+  ownerIntroPerBaby:
+    'Caregivers see and log {{name}}’s care only, never your cycle or pregnancy. To share another baby, switch to them on Today and create their own invite.',
   caregiverIntro: 'Everyone here sees {{name}}’s care. Only the owner can invite or remove people.',
   offline: 'Needs connection. Go online to change who has access.',
   member: {

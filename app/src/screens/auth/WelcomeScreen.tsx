@@ -2,13 +2,13 @@ import MoonStar from 'lucide-react-native/icons/moon-star';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { BrandMark } from '@components/BrandMark';
-import { ActionButton, Column, GlyphBadge, Notice, Row, Screen, Typography } from '@components/ui';
+import { FeatureRow } from '@components/FeatureRow';
+import { ActionButton, Column, Notice, Screen, Typography } from '@components/ui';
 import { useSessionState } from '@hooks/useServices';
 import type { SignedOutRouteProps } from '@navigation/types';
 import { useInviteIntent } from '@store/inviteIntentStore';
-import { SIZE } from '@theme/metrics';
 
 const FEATURES = [
   { key: 'logging', icon: Pointer, accent: 'feed' },
@@ -36,7 +36,7 @@ export function WelcomeScreen({ navigation }: SignedOutRouteProps<'Welcome'>) {
   );
   return (
     <Screen kind="root" header={isExpired && <Notice message={t('expired')} />} footer={footer}>
-      <Column fill justify="center" align="center" gap="large">
+      <Column justify="center" gap="large" style={styles.content}>
         <Column align="center" gap="small">
           <BrandMark size={height * MARK_HEIGHT_FRACTION} />
           <Typography variant="hero" role="heading">
@@ -46,15 +46,17 @@ export function WelcomeScreen({ navigation }: SignedOutRouteProps<'Welcome'>) {
             {t('tagline')}
           </Typography>
         </Column>
-        <Column gap="small">
+        <Column gap="small" style={styles.features}>
           {FEATURES.map(({ key, icon, accent }) => (
-            <Row key={key} gap="medium">
-              <GlyphBadge icon={icon} accent={accent} size={SIZE.chip} />
-              <Typography variant="detail">{t(`features.${key}`)}</Typography>
-            </Row>
+            <FeatureRow key={key} icon={icon} accent={accent} label={t(`features.${key}`)} />
           ))}
         </Column>
       </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  features: { alignSelf: 'center', maxWidth: '100%' },
+});

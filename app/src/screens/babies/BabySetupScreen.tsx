@@ -38,7 +38,7 @@ export function BabySetupScreen() {
         selectBaby(id);
         returnToTab('Today');
       }}>
-      <BabyFields control={form.control} />
+      <BabyFields control={form.control} hasUnitsField={isFirstBaby} />
     </FormScreen>
   );
 }

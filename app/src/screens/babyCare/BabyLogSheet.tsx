@@ -16,15 +16,16 @@ import { EVENT_CATEGORIES, type EventCategory } from '@screens/entries/types';
 import { useRunningTimer } from '@screens/timers/hooks/useRunningTimer';
 import { CORNER, SPACE } from '@theme/metrics';
 import { usePalette } from '@theme/PaletteContext';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import { useLastEvent } from './hooks/useLastEvent';
 
-const COLUMN_COUNT = 3;
 const ICON_SIZE = 32;
 
 function CategoryGrid({ baby: { id: babyId }, onClose }: { baby: Baby; onClose(): void }) {
   const { t } = useTranslation('entries');
   const { accents } = usePalette();
   const { navigate } = rootNavigation;
+  const columnCount = useHasLargeText() ? 2 : 3;
   const runningFeed = useRunningTimer(babyId, 'feed_breast');
   const lastFeed = useLastEvent(babyId, ['feed_breast', 'feed_bottle']);
   const method = (runningFeed ?? lastFeed)?.type === 'feed_bottle' ? 'bottle' : 'breast';
@@ -38,7 +39,7 @@ function CategoryGrid({ baby: { id: babyId }, onClose }: { baby: Baby; onClose()
     health: { icon: HeartPulse, openScreen: () => navigate('Health') },
   };
 
-  return chunk(EVENT_CATEGORIES, COLUMN_COUNT).map((categories) => (
+  return chunk(EVENT_CATEGORIES, columnCount).map((categories) => (
     <Row key={categories.join()} gap="medium" align="stretch">
       {categories.map((category) => (
         <Touchable
@@ -49,7 +50,7 @@ function CategoryGrid({ baby: { id: babyId }, onClose }: { baby: Baby; onClose()
           }}
           style={[styles.button, { backgroundColor: accents[category].tint }]}>
           <Glyph icon={buttons[category].icon} tone={category} size={ICON_SIZE} />
-          <Typography variant="strong" tone={category} numberOfLines={1} adjustsFontSizeToFit>
+          <Typography variant="strong" tone={category}>
             {t(`category.${category}`)}
           </Typography>
         </Touchable>

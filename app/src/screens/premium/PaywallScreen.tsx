@@ -8,6 +8,7 @@ import { useIsOffline } from '@hooks/useIsOffline';
 import { usePlatform } from '@hooks/useServices';
 import { i18n } from '@i18n/i18n';
 import { BillingError, type BillingPlan } from '@platform/billing';
+import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { PlanPicker } from './components/PlanPicker';
 import { PremiumBenefits } from './components/PremiumBenefits';
 import { useCloseOnGrant } from './useCloseOnGrant';
@@ -64,7 +65,11 @@ export function PaywallScreen() {
       {failureCode && !isOffline && (
         <Notice accent="warning" message={t(`failure.${failureCode}`)} />
       )}
-      <Typography variant="small" tone="textSoft" align="center">
+      <Typography
+        variant="small"
+        tone="textSoft"
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {describeTerms(plan)}
       </Typography>
       <ActionButton

@@ -21,6 +21,9 @@ import { SIZE } from '@theme/metrics';
 import { TEXT_STYLES } from '@theme/textStyles';
 import { useInviteAcceptance } from './hooks/useInviteAcceptance';
 
+/** Keeps the whole code visible in a window of 320 points. */
+const MAX_CODE_FONT_SCALE = 1.3;
+
 const formSchema = z.object({ code: inviteCodeSchema, displayName: nameSchema });
 type FormValues = z.infer<typeof formSchema>;
 
@@ -86,6 +89,7 @@ export function AcceptInviteScreen() {
         autoFocus
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('displayName')}
+        maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
         style={styles.code}
       />
       <DisplayNameField

@@ -3,6 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Notice } from '@components/ui';
+import { useBabies } from '@hooks/useBabies';
 import { useIsOffline } from '@hooks/useIsOffline';
 import { useRunWithPremium } from '@hooks/usePremium';
 import { useRecords } from '@hooks/useRecords';
@@ -22,6 +23,7 @@ function OwnerView({ baby }: { baby: Baby }) {
   const runWithPremium = useRunWithPremium();
   const [isNameSheetOpen, setIsNameSheetOpen] = useState(false);
   const { query, creation, confirmRevocation } = useInvites(baby.id);
+  const hasSeveralBabies = useBabies().filter(({ ownerId }) => ownerId === baby.ownerId).length > 1;
   const invites = query.data ?? [];
   const hasCaregiver = useRecords('memberships', { babyIds: [baby.id] }).length > 1;
 
@@ -42,7 +44,7 @@ function OwnerView({ baby }: { baby: Baby }) {
     <>
       <CaregiversFrame
         baby={baby}
-        description={t('ownerIntro', { name: baby.name })}
+        description={t(hasSeveralBabies ? 'ownerIntroPerBaby' : 'ownerIntro', { name: baby.name })}
         isEmpty={!hasCaregiver && invites.length === 0}
         footer={footer}>
         {query.isError && !isOffline && (

@@ -9,6 +9,7 @@ import {
   type FieldProps,
 } from '@components/form';
 import { useCurrentDate } from '@hooks/useNow';
+import { UnitsField } from '@screens/settings/components/UnitsField';
 import { GestationField } from './GestationField';
 
 type BabyFieldProps<Values extends FieldValues, Output> = Omit<FieldProps<Values, Output>, 'label'>;
@@ -62,13 +63,20 @@ export function BirthWeightField<Values extends FieldValues, Output>(
   return <BabyWeightField label={t('birthWeight')} {...props} />;
 }
 
+interface BabyFieldsProps {
+  control: Control<BabyDetails, unknown, BabyDetails>;
+  /** For a user who may not have reached Settings yet. */
+  hasUnitsField?: boolean;
+}
+
 /** Every field of one baby. */
-export function BabyFields({ control }: { control: Control<BabyDetails, unknown, BabyDetails> }) {
+export function BabyFields({ control, hasUnitsField }: BabyFieldsProps) {
   return (
     <>
       <BabyNameField control={control} name="name" />
       <BirthDateField control={control} name="birthDate" />
       <BabySexField control={control} name="sex" />
+      {hasUnitsField && <UnitsField />}
       <BirthWeightField control={control} name="weightKg" />
       <GestationField control={control} name="gestationDays" />
     </>

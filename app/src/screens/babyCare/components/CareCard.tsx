@@ -7,6 +7,7 @@ import { Column, GlyphBadge, Panel, Row, Touchable, Typography } from '@componen
 import { useDatabaseStatus } from '@hooks/useRecords';
 import { SIZE, SPACE } from '@theme/metrics';
 import type { Accent } from '@theme/palette';
+import { useHasLargeText, useIsCompactWindow } from '@theme/WindowWidthContext';
 
 export interface CareStatus {
   label: string;
@@ -24,20 +25,20 @@ interface CareCardProps extends CareStatus {
   children: ReactNode;
 }
 
-/** Narrower windows shrink the details and then drop the badge, to keep the status on one row. */
+/** A narrower window shrinks the details, to keep the status on one row. */
 const MIN_FULL_DETAILS_WIDTH = 375;
-const MIN_BADGE_WIDTH = 360;
 
 /** One of Today's cards: the last entry of a kind, above the buttons that log the next. */
 export function CareCard({ icon, accent, label, value, details, onOpen, children }: CareCardProps) {
   const { t } = useTranslation(['babyCare', 'common']);
   const isHistoryLoaded = useDatabaseStatus((status) => status.isHistoryLoaded);
-  const { width, fontScale } = useWindowDimensions();
-  const scaledWidth = width / fontScale;
+  const { width } = useWindowDimensions();
+  const isCompact = useIsCompactWindow();
+  const hasLargeText = useHasLargeText();
   return (
     <Panel role="group" aria-label={label}>
       <Touchable onPress={onOpen} style={styles.status}>
-        {scaledWidth >= MIN_BADGE_WIDTH && <GlyphBadge icon={icon} accent={accent} />}
+        {!isCompact && <GlyphBadge icon={icon} accent={accent} />}
         <Row fill wrap justify="space-between" style={styles.text}>
           <Column gap="none">
             <Typography variant="smallLabel" tone={accent}>
@@ -48,10 +49,9 @@ export function CareCard({ icon, accent, label, value, details, onOpen, children
             </Typography>
           </Column>
           <Typography
-            variant={scaledWidth >= MIN_FULL_DETAILS_WIDTH ? 'detail' : 'small'}
+            variant={width >= MIN_FULL_DETAILS_WIDTH ? 'detail' : 'small'}
             tone="textSoft"
-            align="right"
-            style={styles.details}>
+            style={hasLargeText ? styles.largeTextDetails : styles.details}>
             {compact(details ?? []).join('\n')}
           </Typography>
         </Row>
@@ -64,5 +64,6 @@ export function CareCard({ icon, accent, label, value, details, onOpen, children
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACE.medium, minHeight: SIZE.target },
   text: { rowGap: 0 },
-  details: { flexGrow: 1 },
+  details: { flexGrow: 1, textAlign: 'right' },
+  largeTextDetails: { flexBasis: '100%' },
 });

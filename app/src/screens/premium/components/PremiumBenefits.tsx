@@ -5,8 +5,8 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { BrandMark } from '@components/BrandMark';
-import { Column, GlyphBadge, Panel, Row, Typography } from '@components/ui';
-import { SIZE } from '@theme/metrics';
+import { FeatureRow } from '@components/FeatureRow';
+import { Column, Panel, Typography } from '@components/ui';
 
 const BENEFITS = [
   { key: 'sharing', icon: Users, accent: 'diaper' },
@@ -34,10 +34,7 @@ export function PremiumBenefits() {
       )}
       <Panel>
         {BENEFITS.map(({ key, icon, accent }) => (
-          <Row key={key} gap="medium">
-            <GlyphBadge icon={icon} accent={accent} size={SIZE.chip} />
-            <Typography variant="detail">{t(`benefits.${key}`)}</Typography>
-          </Row>
+          <FeatureRow key={key} icon={icon} accent={accent} label={t(`benefits.${key}`)} />
         ))}
         <Typography variant="small" tone="textMuted">
           {t('freeTier')}

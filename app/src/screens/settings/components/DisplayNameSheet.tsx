@@ -1,7 +1,7 @@
 import { nameSchema, validateWithSchema } from '@moonwren/core';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useValidatedForm } from '@components/form';
+import { confirmDiscard, useValidatedForm } from '@components/form';
 import { ActionButton, Sheet } from '@components/ui';
 import { useUpdateUser, useUser } from '@hooks/useUser';
 import { DisplayNameField } from './DisplayNameField';
@@ -21,10 +21,16 @@ export function DisplayNameSheet({ onClose, onSaved }: { onClose(): void; onSave
       onSaved?.();
     }
   });
+  async function handleClose() {
+    const isUnchanged = (form.getValues('displayName') ?? '') === (displayName ?? '');
+    if (isUnchanged || (await confirmDiscard())) {
+      onClose();
+    }
+  }
   return (
     <Sheet
       title={t('name.question')}
-      onClose={onClose}
+      onClose={handleClose}
       footer={<ActionButton main label={t('common:save')} onPress={saveName} />}>
       <DisplayNameField
         control={form.control}

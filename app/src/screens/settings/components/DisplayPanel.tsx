@@ -1,8 +1,9 @@
-import { DAY_START_HOUR, NIGHT_MODES, NIGHT_START_HOUR, UNIT_SYSTEMS } from '@moonwren/core';
+import { DAY_START_HOUR, NIGHT_MODES, NIGHT_START_HOUR } from '@moonwren/core';
 import { useTranslation } from 'react-i18next';
 import { FieldFrame, Panel, SegmentedControl } from '@components/ui';
 import { useUpdateUser, useUser } from '@hooks/useUser';
 import { formatHour } from '@i18n/formatTime';
+import { UnitsField } from './UnitsField';
 
 export function DisplayPanel() {
   const { t } = useTranslation('settings');
@@ -11,14 +12,7 @@ export function DisplayPanel() {
   const nightHours = { start: formatHour(NIGHT_START_HOUR), end: formatHour(DAY_START_HOUR) };
   return (
     <Panel>
-      <FieldFrame label={t('units.label')} hint={t(`units.hint.${user.units}`)}>
-        <SegmentedControl
-          label={t('units.label')}
-          options={UNIT_SYSTEMS.map((value) => ({ value, label: t(`units.${value}`) }))}
-          value={user.units}
-          onChange={(units) => updateUser({ units })}
-        />
-      </FieldFrame>
+      <UnitsField />
       <FieldFrame label={t('nightMode.label')} hint={t('nightMode.hint', nightHours)}>
         <SegmentedControl
           label={t('nightMode.label')}

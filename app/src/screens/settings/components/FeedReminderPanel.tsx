@@ -36,8 +36,10 @@ function IntervalStepper({ minutes }: { minutes: number }) {
   return (
     <Row>
       {renderStepButton(-1)}
-      <Column fill gap="none" align="center" aria-live="polite">
-        <Typography variant="figure">{formatDuration(minutes * MINUTE_MS)}</Typography>
+      <Column fill gap="none" align="center">
+        <Typography variant="figure" aria-live="polite">
+          {formatDuration(minutes * MINUTE_MS)}
+        </Typography>
         <Typography variant="small" tone="textSoft">
           {t('interval')}
         </Typography>

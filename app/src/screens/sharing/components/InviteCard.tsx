@@ -34,7 +34,7 @@ export function InviteCard({ invite, babyName, onRevoke }: InviteCardProps) {
         <Typography variant="label" tone="textSoft">
           {t('invite.title')}
         </Typography>
-        <Typography variant="hero" align="center" selectable>
+        <Typography variant="hero" align="center" maxFontSizeMultiplier={1} selectable>
           {code}
         </Typography>
         <Typography variant="small" tone="textMuted" align="center">

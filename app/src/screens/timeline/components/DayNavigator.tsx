@@ -10,6 +10,7 @@ import { useBabies } from '@hooks/useBabies';
 import { useCurrentDate } from '@hooks/useNow';
 import { formatRelativeDay } from '@i18n/formatTime';
 import { SIZE, SPACE } from '@theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { BabySwitcherButton } from './BabySwitcherButton';
 import { DayPickerSheet } from './DayPickerSheet';
 
@@ -26,8 +27,8 @@ export function DayNavigator({ baby, date, onChange }: DayNavigatorProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const day = formatRelativeDay(date, today);
   return (
-    <Row gap="medium">
-      <Row gap="none" justify="space-between" fill style={styles.navigator}>
+    <Row gap="medium" wrap={false}>
+      <Row gap="none" justify="space-between" fill wrap={false} style={styles.navigator}>
         <GlyphButton
           icon={ChevronLeft}
           label={t('previousDay')}
@@ -41,6 +42,7 @@ export function DayNavigator({ baby, date, onChange }: DayNavigatorProps) {
           <Typography
             variant={hasSeveralBabies ? 'heading' : 'title'}
             align="center"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             aria-live="polite">
             {day}
           </Typography>

@@ -29,6 +29,7 @@ export function RunningTimerRow({ timer }: { timer: TimerEvent }) {
       onOpen={() => openTimer(timer)}
       action={{
         label: stop,
+        startsLocked: true,
         'aria-label': t('stopOf', { stop, name, entry: t(`${timer.type}.entry`).toLowerCase() }),
         onPress: () => requestStop(timer),
       }}

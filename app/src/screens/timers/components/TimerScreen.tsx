@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Column, Row, Screen, Typography, type ScreenProps } from '@components/ui';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import { useTimerActions } from '../hooks/useTimerActions';
 import { TimerNoteSheet } from './TimerNoteSheet';
 import { TimerRing, type TimerRingProps } from './TimerRing';
@@ -36,40 +37,42 @@ export function TimerScreen({
   const { t } = useTranslation('timers');
   const { goBack } = useNavigation();
   const { requestStop, discardTimer } = useTimerActions();
+  const hasLargeText = useHasLargeText();
   const [annotatedTimer, setAnnotatedTimer] = useState<TimerEvent>();
 
   const mainAction = timer
     ? { label: stopLabel, icon: Check, onPress: () => requestStop(timer, { leaveScreen: goBack }) }
     : startAction;
+  const secondaryActions = timer ? (
+    <Row>
+      <ActionButton
+        fill
+        accent={accent}
+        emphasis="plain"
+        label={t(timer.note === undefined ? 'addNote' : 'editNote')}
+        onPress={() => setAnnotatedTimer(timer)}
+      />
+      <ActionButton
+        fill
+        accent={accent}
+        emphasis="plain"
+        label={t('discard')}
+        onPress={async () => (await discardTimer(timer)) && goBack()}
+      />
+    </Row>
+  ) : (
+    <ActionButton
+      accent={accent}
+      emphasis="plain"
+      label={t('enterManually')}
+      onPress={onEnterManually}
+    />
+  );
   const footer = (
     <>
       {controls}
       <ActionButton main accent={accent} {...mainAction} />
-      {timer ? (
-        <Row>
-          <ActionButton
-            fill
-            accent={accent}
-            emphasis="plain"
-            label={t(timer.note === undefined ? 'addNote' : 'editNote')}
-            onPress={() => setAnnotatedTimer(timer)}
-          />
-          <ActionButton
-            fill
-            accent={accent}
-            emphasis="plain"
-            label={t('discard')}
-            onPress={async () => (await discardTimer(timer)) && goBack()}
-          />
-        </Row>
-      ) : (
-        <ActionButton
-          accent={accent}
-          emphasis="plain"
-          label={t('enterManually')}
-          onPress={onEnterManually}
-        />
-      )}
+      {!hasLargeText && secondaryActions}
     </>
   );
 
@@ -85,6 +88,7 @@ export function TimerScreen({
         ) : null}
       </Column>
       {children}
+      {hasLargeText && secondaryActions}
       {annotatedTimer && (
         <TimerNoteSheet timer={annotatedTimer} onClose={() => setAnnotatedTimer(undefined)} />
       )}

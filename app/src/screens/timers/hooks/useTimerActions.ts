@@ -6,6 +6,7 @@ import { usePlatform, useSession } from '@hooks/useServices';
 import { useEntryMessage } from '@screens/entries/useEntryMessage';
 import { getCurrentInstant } from '@store/clock';
 import { requestPermissionOnce } from '@store/permissionStore';
+import { clearToast } from '@store/toastStore';
 import { findRunningTimer, getRunningVersion } from '../runningTimers';
 import { openTimer } from '../timerNavigation';
 import { useStopTimer } from './useStopTimer';
@@ -48,6 +49,8 @@ export function useTimerActions() {
       ...(firstTimer.type === 'feed_breast' ? getWakeActions(...timers) : []),
       ...(isTimerShown ? [] : [{ label: t('common:edit'), onPress: () => openTimer(firstTimer) }]),
     ];
+    // The previous action's Undo would otherwise appear to undo this start.
+    clearToast();
     const isSaved = await saveChanges(
       timers.map((record) => ({ collection: 'babyEvents', record })),
       actions.length > 0
