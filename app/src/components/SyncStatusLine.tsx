@@ -9,7 +9,6 @@ import { useDatabaseStatus, useSyncStatus } from '@hooks/useRecords';
 import { i18n } from '@i18n/i18n';
 import { SIZE, SPACE } from '@theme/metrics';
 import type { Tone } from '@theme/palette';
-import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { Glyph, Touchable, Typography } from './ui';
 
 export function useSyncSummary(): { icon: LucideIcon; text: string; tone?: Tone } {
@@ -45,7 +44,7 @@ export function SyncStatusLine() {
   return (
     <Touchable onPress={() => navigation.navigate('Sync')} style={styles.line}>
       <Glyph icon={icon} tone={tone} size={SIZE.smallIcon} />
-      <Typography variant="small" tone={tone} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Typography variant="small" tone={tone}>
         {text}
       </Typography>
     </Touchable>

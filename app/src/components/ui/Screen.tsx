@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastState } from '@store/toastStore';
+import { MaxFontScaleContext } from '@theme/MaxFontScaleContext';
 import { SIZE, SPACE } from '@theme/metrics';
 import { createThemedStyles } from '@theme/PaletteContext';
 import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
@@ -49,19 +50,11 @@ function TitleBar({ title, subtitle, kind, accessory }: TitleBarProps) {
         />
       )}
       <Column gap="none" fill>
-        <Typography
-          variant="title"
-          role="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Typography variant="title" role="heading" numberOfLines={2}>
           {title}
         </Typography>
         {subtitle ? (
-          <Typography
-            variant="detail"
-            tone="textSoft"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <Typography variant="detail" tone="textSoft" numberOfLines={1}>
             {subtitle}
           </Typography>
         ) : null}
@@ -110,8 +103,10 @@ export function Screen({
       keyboardVerticalOffset={Math.min(0, SPACE.gutter - bottomInset)}
       style={[styles.screen, { paddingTop: insets.top }]}>
       <Column gap="small" style={[styles.section, styles.header]}>
-        {titleBar.title !== undefined && <TitleBar {...titleBar} kind={kind} />}
-        {header}
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          {titleBar.title !== undefined && <TitleBar {...titleBar} kind={kind} />}
+          {header}
+        </MaxFontScaleContext>
       </Column>
       {scrollable ? (
         <InputScrollView

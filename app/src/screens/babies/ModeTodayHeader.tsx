@@ -7,7 +7,6 @@ import { useBabies } from '@hooks/useBabies';
 import { useIsCompactWindow } from '@theme/WindowWidthContext';
 import { useCurrentDate } from '@hooks/useNow';
 import { formatCalendarDate } from '@i18n/formatTime';
-import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { BabySwitcherSheet } from './BabySwitcherSheet';
 
 interface ModeTodayHeaderProps {
@@ -26,14 +25,11 @@ export function ModeTodayHeader({ title: fullTitle, shortTitle }: ModeTodayHeade
   const title = useIsCompactWindow() || hasBabies ? shortTitle : fullTitle;
   const heading = (
     <>
-      <Typography variant="detail" tone="textSoft" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Typography variant="detail" tone="textSoft">
         {formatCalendarDate(today, 'long')}
       </Typography>
       <Row gap="tiny" wrap={false}>
-        <Typography
-          variant="title"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          role={hasBabies ? undefined : 'heading'}>
+        <Typography variant="title" role={hasBabies ? undefined : 'heading'}>
           {title}
         </Typography>
         {hasBabies && <Glyph icon={ChevronDown} />}

@@ -10,7 +10,6 @@ import { formatAge } from '@i18n/formatDuration';
 import { BabySwitcherSheet } from '@screens/babies/BabySwitcherSheet';
 import { BabyAvatar } from '@screens/babies/components/BabyAvatar';
 import { SPACE } from '@theme/metrics';
-import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 
 export function TodayHeader({ baby: { name, birthDate } }: { baby: Baby }) {
   const { t } = useTranslation('babies');
@@ -25,15 +24,12 @@ export function TodayHeader({ baby: { name, birthDate } }: { baby: Baby }) {
         <BabyAvatar name={name} />
         <Column gap="none" fill>
           <Row gap="tiny" wrap={false}>
-            <Typography
-              variant="title"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            <Typography variant="title" numberOfLines={1}>
               {name}
             </Typography>
             <Glyph icon={ChevronDown} />
           </Row>
-          <Typography variant="detail" tone="textSoft" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <Typography variant="detail" tone="textSoft">
             {age}
           </Typography>
         </Column>

@@ -7,7 +7,6 @@ import { Glyph, Touchable, Typography } from '@components/ui';
 import { useBabies } from '@hooks/useBabies';
 import { BabySwitcherSheet } from '@screens/babies/BabySwitcherSheet';
 import { SIZE, SPACE } from '@theme/metrics';
-import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 
 /** The selected baby's name, which opens the switcher. Hidden while there is only one baby. */
 export function BabySwitcherButton({ baby }: { baby: Baby }) {
@@ -22,11 +21,7 @@ export function BabySwitcherButton({ baby }: { baby: Baby }) {
         aria-label={t('switchBaby', { name: baby.name })}
         onPress={() => setIsOpen(true)}
         style={styles.button}>
-        <Typography
-          variant="strong"
-          tone="brand"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Typography variant="strong" tone="brand" numberOfLines={1}>
           {baby.name}
         </Typography>
         <Glyph icon={ChevronDown} tone="brand" size={SIZE.smallIcon} />

@@ -10,7 +10,6 @@ import { useBabies } from '@hooks/useBabies';
 import { useCurrentDate } from '@hooks/useNow';
 import { formatRelativeDay } from '@i18n/formatTime';
 import { SIZE, SPACE } from '@theme/metrics';
-import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { BabySwitcherButton } from './BabySwitcherButton';
 import { DayPickerSheet } from './DayPickerSheet';
 
@@ -42,7 +41,6 @@ export function DayNavigator({ baby, date, onChange }: DayNavigatorProps) {
           <Typography
             variant={hasSeveralBabies ? 'heading' : 'title'}
             align="center"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             aria-live="polite">
             {day}
           </Typography>
