@@ -27,6 +27,8 @@ const RULES = {
     !isText(node) && node.children?.some((child) => typeof child === 'string'),
   'a screen reader cannot reach a control inside an accessible element': (node, { containers }) =>
     isControl(node) && containers.some(({ props }) => props.accessible),
+  'a native slider ignores aria-label and needs accessibilityLabel': (node) =>
+    isSlider(node) && !node.props.accessibilityLabel,
   'a vertical list inside a vertical scroll view is not virtualized': (node, { containers }) =>
     isVerticalScrollView(node) && containers.some(isVerticalScrollView),
   'without keyboardShouldPersistTaps, the first tap only closes the keyboard': (
