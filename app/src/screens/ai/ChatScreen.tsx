@@ -3,7 +3,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { EmptyView, GlyphButton, LoadingView, Screen } from '@components/ui';
 import { useRecord } from '@hooks/useRecords';
 import { useSession } from '@hooks/useServices';
@@ -16,9 +15,6 @@ import { useDeleteThread } from './hooks/useDeleteThread';
 import { useQuestion, type QuestionOptions } from './hooks/useQuestion';
 import { useThreadMessages } from './hooks/useThreadMessages';
 
-/** Below this window height, a pinned disclaimer would leave the messages no room above the keyboard. */
-const MIN_PINNED_DISCLAIMER_HEIGHT = 640;
-
 function Chat(props: QuestionOptions) {
   const { t } = useTranslation('ai');
   const thread = useRecord('chatThreads', props.threadId);
@@ -26,9 +22,6 @@ function Chat(props: QuestionOptions) {
   const question = useQuestion(props);
   const confirmDeletion = useDeleteThread(props.threadId);
   const hasMessages = messages.length > 0 || question.sentText !== undefined;
-  const { height, fontScale } = useWindowDimensions();
-  const isDisclaimerPinned = height / fontScale >= MIN_PINNED_DISCLAIMER_HEIGHT;
-  const scrollingHeader = isDisclaimerPinned ? undefined : <Disclaimer />;
 
   const deleteButton = (thread || question.hasDraft) && (
     <GlyphButton
@@ -51,14 +44,14 @@ function Chat(props: QuestionOptions) {
     <Screen
       title={t('title')}
       accessory={deleteButton}
-      header={isDisclaimerPinned && <Disclaimer />}
+      header={<Disclaimer position="header" />}
       footer={<Composer question={question} />}
       scrollable={!hasMessages}>
       {hasMessages ? (
-        <MessageList messages={messages} question={question} header={scrollingHeader} />
+        <MessageList messages={messages} question={question} />
       ) : (
         <>
-          {scrollingHeader}
+          <Disclaimer position="content" />
           {placeholder}
         </>
       )}

@@ -57,14 +57,18 @@ export function ChatThreadsScreen({ navigation }: RouteProps<'ChatThreads'>) {
   return (
     <Screen
       title={t('title')}
-      header={<Disclaimer />}
+      header={<Disclaimer position="header" />}
       footer={footer}
       scrollable={rows.length === 0}>
       {rows.length === 0 ? (
-        placeholder
+        <>
+          <Disclaimer position="content" />
+          {placeholder}
+        </>
       ) : (
         <VirtualListPanel
           data={rows}
+          ListHeaderComponent={<Disclaimer position="content" />}
           keyExtractor={({ id }) => id}
           renderRow={({ id, title = t('threads.untitled'), updatedAt }) => (
             <ListRow

@@ -31,7 +31,7 @@ export function Composer({ question }: { question: Question }) {
   return (
     <>
       {isOffline && <OfflineNotice />}
-      <Row align="stretch">
+      <Row align="stretch" wrap={false}>
         <Column fill>
           <TextBox
             multiline

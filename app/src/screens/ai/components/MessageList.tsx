@@ -1,7 +1,7 @@
 import type { ChatMessage } from '@moonwren/core';
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice, Panel, Typography } from '@components/ui';
@@ -9,6 +9,7 @@ import { CORNER, SPACE } from '@theme/metrics';
 import { createThemedStyles } from '@theme/PaletteContext';
 import { describeAiFailure } from '../describeAiFailure';
 import type { Question } from '../hooks/useQuestion';
+import { Disclaimer } from './Disclaimer';
 import { MarkdownText } from './MarkdownText';
 import { WaitingIndicator } from './WaitingIndicator';
 
@@ -17,7 +18,6 @@ type MessageItem = Pick<ChatMessage, 'role' | 'text'>;
 interface MessageListProps {
   messages: readonly ChatMessage[];
   question: Question;
-  header?: ReactElement;
 }
 
 function MessageBubble({ role, text }: MessageItem) {
@@ -52,9 +52,8 @@ function RequestStatus({ question: { error, submitQuestion } }: { question: Ques
 }
 
 /** Scrolls to the request's status, or else to the latest question so that its answer starts in view. */
-export function MessageList({ messages, question, header }: MessageListProps) {
+export function MessageList({ messages, question }: MessageListProps) {
   const { sentText, error } = question;
-  const styles = useStyles();
   const listRef = useRef<FlashListRef<MessageItem>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const canScroll = useIsFocused() && isLoaded;
@@ -77,8 +76,7 @@ export function MessageList({ messages, question, header }: MessageListProps) {
       data={items}
       renderItem={({ item }) => <MessageBubble role={item.role} text={item.text} />}
       getItemType={({ role }) => role}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.item}
+      ListHeaderComponent={<Disclaimer position="content" />}
       ListFooterComponent={sentText === undefined ? null : <RequestStatus question={question} />}
       onLoad={() => setIsLoaded(true)}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -16,7 +16,7 @@ export function PatternStatements({ cycleStart }: { cycleStart: CalendarDate }) 
     return (
       <>
         {summary.statements.map((statement) => (
-          <Row key={statement} gap="medium" align="flex-start">
+          <Row key={statement} gap="medium" align="flex-start" wrap={false}>
             <Glyph icon={Sparkles} tone="sleep" />
             <Typography variant="detail">{statement}</Typography>
           </Row>

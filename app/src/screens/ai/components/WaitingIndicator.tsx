@@ -5,7 +5,7 @@ import { usePalette } from '@theme/PaletteContext';
 export function WaitingIndicator({ message }: { message: string }) {
   const { color } = usePalette().accents.brand;
   return (
-    <Row gap="medium">
+    <Row gap="medium" wrap={false}>
       <ActivityIndicator aria-hidden color={color} />
       <Typography tone="textSoft" aria-live="polite">
         {message}
