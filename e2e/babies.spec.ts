@@ -86,7 +86,12 @@ test('twins start together, stop apart, and an entry moves between them', async 
   await expect(getButton(page, /^Last diaper/)).toContainText('Wet');
   await getButton(page, 'Start for both').click();
   await expect(getToast(page)).toContainText('Sleep started for Ben and Ada');
-  await expect(getButton(page, /^Woke up, .* sleep timer$/)).toHaveCount(2);
+  const wakeButtons = getButton(page, /^Woke up, .* sleep timer$/);
+  await expect(wakeButtons).toHaveCount(2);
+
+  await wakeButtons.last().dblclick();
+  await expect(getToast(page)).toContainText('Sleep saved');
+  await expect(wakeButtons).toHaveCount(1);
 });
 
 test('the switcher opens an active pregnancy', async ({ createAccount, openDevice }) => {

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntranceProgress } from '@hooks/useEntranceProgress';
 import { answerConfirmation, useConfirmationState } from '@store/confirmationStore';
 import { useToastState } from '@store/toastStore';
+import { DEFAULT_MAX_FONT_SCALE, MaxFontScaleContext } from '@theme/MaxFontScaleContext';
 import { CORNER, SIZE, SPACE } from '@theme/metrics';
 import { createThemedStyles } from '@theme/PaletteContext';
 import { ActionButton } from './ActionButton';
@@ -131,7 +132,12 @@ export function Sheet(props: SheetProps) {
       <ConfirmationOutlet sheetId={sheetId} />
     </>
   );
-  return <SheetModal {...props} overlay={overlay} />;
+  // A sheet that a fixed bar opens must not inherit that bar's limit.
+  return (
+    <MaxFontScaleContext value={DEFAULT_MAX_FONT_SCALE}>
+      <SheetModal {...props} overlay={overlay} />
+    </MaxFontScaleContext>
+  );
 }
 
 const useStyles = createThemedStyles((palette) => ({

@@ -9,7 +9,7 @@ import { HttpStatusCode } from 'axios';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { useField, useValidatedForm } from '@components/form';
+import { useDiscardGuard, useField, useHasUnsavedInput, useValidatedForm } from '@components/form';
 import { ActionButton, LabeledInput, LoadingView, Screen, Typography } from '@components/ui';
 import { useSyncStatus } from '@hooks/useRecords';
 import { useSession } from '@hooks/useServices';
@@ -59,7 +59,10 @@ export function AcceptInviteScreen() {
     }
   });
 
-  if (acceptance.isPending || acceptance.isSuccess) {
+  const isJoining = acceptance.isPending || acceptance.isSuccess;
+  useDiscardGuard(useHasUnsavedInput(form.control) && !isJoining);
+
+  if (isJoining) {
     return <JoinProgress />;
   }
   const requestError = acceptance.isError

@@ -13,6 +13,7 @@ export function BottleVolumeCard({ babyId, dayCount }: TrendProps) {
   const days = useTrendDays({ babyIds: [babyId], types: ['feed_bottle'] }, dayCount);
   const bottles = days.flatMap(({ events }) => events);
   const formatVolume = (volumeMl: number) => formatRoundedQuantity('volume', volumeMl, units);
+  const formatAxisValue = (value: number) => formatVolume(convertToMetric(value, unit));
   return (
     <TrendCard
       title={t('title')}
@@ -20,7 +21,8 @@ export function BottleVolumeCard({ babyId, dayCount }: TrendProps) {
       days={days.map((day) => ({ ...day, ...summarizeDay(day) }))}
       seriesLabels={[t('title')]}
       getValues={({ bottleMl }) => [convertFromMetric(bottleMl, unit)]}
-      formatTotal={(total) => formatVolume(convertToMetric(total, unit))}
+      formatTotal={formatAxisValue}
+      formatTick={formatAxisValue}
       getFigures={() => [
         { value: formatVolume(meanBy(bottles, ({ amountMl }) => amountMl)), label: t('perBottle') },
       ]}
