@@ -15,12 +15,11 @@ import {
   test,
   type Device,
 } from './support';
+import { getButton } from './support/locators';
 import { openHealth } from './support/health';
 
 const STALE_NOTICE = 'Someone else may have given a dose.';
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const getText = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
@@ -316,4 +315,21 @@ test('Mark given, in another mode, asks first when the sync at launch does not a
   await expect(page.getByRole('dialog')).toContainText(STALE_NOTICE);
   await getButton(page, 'It was given, log it').click();
   await expect(getText(page, 'Vitamin D saved')).toBeVisible();
+});
+
+test('the second half of a double tap does not mark a twin’s dose as given', async ({
+  createAccount,
+  openDevice,
+}) => {
+  const babies = [buildBaby(), buildBaby({ name: 'Ben' })];
+  const changes = babies.map((baby) => buildVitaminSchedule(baby, getMinutesAgo(5)));
+  const account = await createAccount({ premium: true, babies, changes });
+  const { page } = await openDevice(account);
+  const buttons = getButton(page, /^Mark given/);
+  await expect(buttons).toHaveCount(2);
+  await buttons.evaluateAll((elements: HTMLElement[]) =>
+    elements.forEach((element) => element.click()),
+  );
+  await expect.poll(() => account.listRecords('babyEvents')).toHaveLength(1);
+  await expect(buttons).toHaveCount(1);
 });

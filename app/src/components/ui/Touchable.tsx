@@ -17,7 +17,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   startsLocked?: boolean;
 }
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** The base of every control. It ignores taps until an asynchronous `onPress` has settled. */
 export function Touchable({

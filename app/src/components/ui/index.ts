@@ -16,5 +16,5 @@ export { SegmentedControl, type ChoiceOption } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { EmptyView, FailureView, LoadingView } from './StatusViews';
 export { ToggleRow } from './ToggleRow';
-export { Touchable } from './Touchable';
+export { DOUBLE_TAP_INTERVAL_MS, Touchable } from './Touchable';
 export { Typography } from './Typography';

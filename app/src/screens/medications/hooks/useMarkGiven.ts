@@ -7,6 +7,7 @@ import {
 } from '@moonwren/core';
 import { delay, pick } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { DOUBLE_TAP_INTERVAL_MS } from '@components/ui';
 import { useSaveChanges } from '@hooks/useSaveChanges';
 import { useSession } from '@hooks/useServices';
 import { openEntry } from '@navigation/rootNavigation';
@@ -17,6 +18,9 @@ import { getCurrentInstant } from '@store/clock';
 import { useConfirmDose } from './useConfirmDose';
 
 const SYNC_TIMEOUT_MS = 2 * SECOND_MS;
+
+/** Shared by every button, since a saved dose moves the next one's button under the finger. */
+let isLocked = false;
 
 /** Returns a function that logs a schedule's dose now, through the same checks as the form. */
 export function useMarkGiven() {
@@ -34,7 +38,7 @@ export function useMarkGiven() {
     );
   }
 
-  return async function markGiven(schedule: MedicationSchedule): Promise<void> {
+  async function saveDose(schedule: MedicationSchedule): Promise<void> {
     const { babyId, medName } = schedule;
     const start = getCurrentInstant();
     const draft: Dose = {
@@ -52,6 +56,19 @@ export function useMarkGiven() {
         message: getMessage('saved', medName, babyId),
         actions: [{ label: t('edit'), onPress: () => openEntry(dose.id) }],
       });
+    }
+  }
+
+  return async function markGiven(schedule: MedicationSchedule): Promise<void> {
+    if (isLocked) {
+      return;
+    }
+    isLocked = true;
+    try {
+      await saveDose(schedule);
+    } finally {
+      await delay(DOUBLE_TAP_INTERVAL_MS);
+      isLocked = false;
     }
   };
 }
