@@ -112,6 +112,7 @@ export default {
     all: 'All {{amount}}',
     partOf: '{{amount}} of {{available}}',
     uncovered: '{{amount}} is not from the stash.',
+    thawHint: 'This thaws the frozen milk. Use the rest of it within 2 hours.',
     showMore: 'Show more milk',
     loading: 'Checking the stash',
   },

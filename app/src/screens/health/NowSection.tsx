@@ -72,10 +72,8 @@ export function NowSection({ baby }: { baby: Baby }) {
     <HealthFrame baby={baby} section="now" footer={footer}>
       <CurrentAdvice baby={baby} readings={readings} />
       <DoseConflictNotices baby={baby} history={history} />
-      {readings[0] ? (
+      {readings[0] && (
         <TemperaturePanel latestReading={readings[0]} readings={readings} doses={history.doses} />
-      ) : (
-        <NoReadings />
       )}
       <DoseSyncNotice babyId={baby.id} />
       {statuses.length > 0 && (
@@ -101,6 +99,7 @@ export function NowSection({ baby }: { baby: Baby }) {
           />
         </ListPanel>
       )}
+      {readings.length === 0 && <NoReadings />}
       <RecentEvents title={t('recentReadings')} events={readings.slice(0, RECENT_READING_COUNT)} />
     </HealthFrame>
   );

@@ -6,6 +6,7 @@ import { useNow } from '@hooks/useNow';
 import { useUnits } from '@hooks/useUser';
 import { formatQuantity } from '@i18n/formatQuantity';
 import { joinDetails } from '@i18n/joinDetails';
+import { useIsCompactWindow } from '@theme/WindowWidthContext';
 import { FRESHNESS_ACCENTS, LOCATION_ICONS } from '../containerStyles';
 import { useStashActions } from '../hooks/useStashActions';
 import { ContainerDetails } from './ContainerDetails';
@@ -24,6 +25,7 @@ export function ContainerRow({ state, rowIndex, isFirstToUse, hasLocation }: Con
   const { applyAction, openBottle } = useStashActions();
   const freshness = getFreshness(state, useNow());
   const volume = formatQuantity('volume', state.remainingMl, useUnits());
+  const icon = useIsCompactWindow() ? undefined : LOCATION_ICONS[state.location];
   const accent = FRESHNESS_ACCENTS[freshness];
   const actions = {
     use: () => openBottle(state),
@@ -34,7 +36,7 @@ export function ContainerRow({ state, rowIndex, isFirstToUse, hasLocation }: Con
   const actionName = freshness === 'expired' ? 'discard' : usableActionName;
   return (
     <ListRow
-      icon={LOCATION_ICONS[state.location]}
+      icon={icon}
       accent={accent}
       title={joinDetails(volume, isFirstToUse && t('useFirst'))}
       onPress={() => navigate('MilkContainer', { containerId: state.container.id })}

@@ -42,6 +42,12 @@ export function DrawPicker({ query, onChange }: DrawPickerProps) {
   const drawnIds = allocations.map(({ state }) => state.container.id);
   const uncoveredMl = query.bottle.amountMl - sumBy(allocations, ({ amountMl }) => amountMl);
   const isCovered = !isMeasurableVolume(uncoveredMl);
+  const hasThawedRemainder =
+    query.storedBottle === undefined &&
+    allocations.some(
+      ({ state, amountMl }) => isFrozen(state) && isMeasurableVolume(state.remainingMl - amountMl),
+    );
+  const thawHint = hasThawedRemainder ? t('thawHint') : undefined;
   const options = listOptions(query);
   const rows = options.filter(
     ({ container }, index) => index < rowCount || drawnIds.includes(container.id),
@@ -72,7 +78,7 @@ export function DrawPicker({ query, onChange }: DrawPickerProps) {
   return (
     <FieldFrame
       label={t('label')}
-      hint={isCovered ? undefined : t('uncovered', { amount: formatVolume(uncoveredMl) })}>
+      hint={isCovered ? thawHint : t('uncovered', { amount: formatVolume(uncoveredMl) })}>
       <ListPanel>
         {rows.map((state) => (
           <ContainerCheckbox

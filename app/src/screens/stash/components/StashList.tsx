@@ -19,6 +19,7 @@ import {
 import { useUnits } from '@hooks/useUser';
 import { joinDetails } from '@i18n/joinDetails';
 import { SPACE } from '@theme/metrics';
+import { useIsCompactWindow } from '@theme/WindowWidthContext';
 import { LOCATION_ICONS } from '../containerStyles';
 import { formatStashTotal } from '../formatStash';
 import { useStashSummary } from '../hooks/useStash';
@@ -38,6 +39,7 @@ export function StashList({ babyId, header }: { babyId: string; header: ReactNod
   const { t } = useTranslation('stash');
   const { navigate } = useNavigation();
   const units = useUnits();
+  const isCompactWindow = useIsCompactWindow();
   const summary = useStashSummary(babyId);
   const [chosenSection, setChosenSection] = useState<Section>();
 
@@ -58,11 +60,17 @@ export function StashList({ babyId, header }: { babyId: string; header: ReactNod
     return { value, label: joinDetails(sectionNames[value], total) };
   });
   const addAction = { label: t('add'), onPress: () => navigate('MilkContainerForm', { babyId }) };
+  const addButton = states.length > 0 && <GlyphButton icon={Plus} accent="pump" {...addAction} />;
 
   const listHeader = (
     <Column style={styles.header}>
       {header}
-      <StashTitle babyId={babyId} usable={usable} />
+      <Row>
+        <Column fill>
+          <StashTitle babyId={babyId} usable={usable} />
+        </Column>
+        {isCompactWindow && addButton}
+      </Row>
       {summary ? <StashNotices summary={summary} /> : <LoadingView />}
       {states.length > 0 && (
         <Row>
@@ -74,7 +82,7 @@ export function StashList({ babyId, header }: { babyId: string; header: ReactNod
               onChange={setChosenSection}
             />
           </Column>
-          <GlyphButton icon={Plus} accent="pump" {...addAction} />
+          {!isCompactWindow && addButton}
         </Row>
       )}
     </Column>
