@@ -41,20 +41,22 @@ export function createAiRouter(context: ServerContext): Router {
 
   router.post('/ai/chat', checkPremium, readJsonBody(), async (request, response) => {
     const userId = getUserId(response);
+    const aiContext = requireLanguageModel(context);
     const input = parseInput(chatRequestSchema, request.body);
     const today = resolveToday(input.date, database.getNow());
     const exchange = await coalesceQuestion([userId, input.messageId, input.text], () =>
-      answerQuestion(requireLanguageModel(context), userId, input, today),
+      answerQuestion(aiContext, userId, input, today),
     );
     response.json(exchange);
   });
 
   router.post('/ai/patterns', checkPremium, readJsonBody(), async (request, response) => {
     const userId = getUserId(response);
+    const aiContext = requireLanguageModel(context);
     const { date } = parseInput(patternsRequestSchema, request.body);
     const today = resolveToday(date, database.getNow());
     const summary = await coalescePatterns([userId, today], () =>
-      summarizePatterns(requireLanguageModel(context), userId, today),
+      summarizePatterns(aiContext, userId, today),
     );
     response.json(summary);
   });
