@@ -15,9 +15,9 @@ import type { SignedOutParams } from './types';
 const Stack = createNativeStackNavigator<ParamListBase>();
 
 const signedOutRoutes: RouteTable<SignedOutParams> = {
-  Welcome: { component: WelcomeScreen },
-  SignInEmail: { component: SignInEmailScreen },
-  SignInCode: { component: SignInCodeScreen },
+  Welcome: { getComponent: () => WelcomeScreen },
+  SignInEmail: { getComponent: () => SignInEmailScreen },
+  SignInCode: { getComponent: () => SignInCodeScreen },
 };
 
 function getAnimation({ isModal }: RouteDefinition, isMotionReduced: boolean) {
@@ -46,7 +46,7 @@ export function AppNavigation({ isSignedIn }: { isSignedIn: boolean }) {
           <Stack.Screen
             key={name}
             name={name}
-            component={route.component as ComponentType}
+            getComponent={route.getComponent as () => ComponentType}
             options={{ animation: getAnimation(route, isMotionReduced) }}
           />
         ))}

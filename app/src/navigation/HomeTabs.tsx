@@ -22,14 +22,24 @@ import { useNotificationPresses } from './useNotificationPresses';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-const SCREENS_BY_MODE: Record<Mode, Record<'Today' | 'Calendar' | 'Insights', ComponentType>> = {
-  cycle: { Today: CycleTodayScreen, Calendar: CycleCalendarScreen, Insights: CycleInsightsScreen },
-  pregnant: {
-    Today: PregnancyTodayScreen,
-    Calendar: PregnancyCalendarScreen,
-    Insights: PregnancyInsightsScreen,
+type ModeTabName = 'Today' | 'Calendar' | 'Insights';
+
+const SCREENS_BY_MODE: Record<Mode, Record<ModeTabName, () => ComponentType>> = {
+  cycle: {
+    Today: () => CycleTodayScreen,
+    Calendar: () => CycleCalendarScreen,
+    Insights: () => CycleInsightsScreen,
   },
-  baby: { Today: BabyTodayScreen, Calendar: TimelineScreen, Insights: BabyInsightsScreen },
+  pregnant: {
+    Today: () => PregnancyTodayScreen,
+    Calendar: () => PregnancyCalendarScreen,
+    Insights: () => PregnancyInsightsScreen,
+  },
+  baby: {
+    Today: () => BabyTodayScreen,
+    Calendar: () => TimelineScreen,
+    Insights: () => BabyInsightsScreen,
+  },
 };
 
 function renderTabBar(props: BottomTabBarProps) {
@@ -51,9 +61,9 @@ export function HomeRoute() {
   const screens = SCREENS_BY_MODE[mode];
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tabs.Screen name="Today" component={screens.Today} />
-      <Tabs.Screen name="Calendar" component={screens.Calendar} />
-      <Tabs.Screen name="Insights" component={screens.Insights} />
+      <Tabs.Screen name="Today" getComponent={screens.Today} />
+      <Tabs.Screen name="Calendar" getComponent={screens.Calendar} />
+      <Tabs.Screen name="Insights" getComponent={screens.Insights} />
       <Tabs.Screen name="More" component={MoreScreen} />
     </Tabs.Navigator>
   );

@@ -17,8 +17,8 @@ import type { AppParams } from './types';
 
 /** Every area's routes share one stack, so any screen can open any other. */
 export const appRoutes: RouteTable<AppParams> = {
-  Home: { component: HomeRoute },
-  Entry: { component: EntryScreen, isModal: true },
+  Home: { getComponent: () => HomeRoute },
+  Entry: { getComponent: () => EntryScreen, isModal: true },
   ...accountRoutes,
   ...aiRoutes,
   ...babyCareRoutes,

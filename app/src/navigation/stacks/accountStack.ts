@@ -18,11 +18,11 @@ export type AccountParams = {
 };
 
 export const accountRoutes: RouteTable<AccountParams> = {
-  About: { component: AboutScreen },
-  AcceptInvite: { component: AcceptInviteScreen },
-  Caregivers: { component: CaregiversScreen },
-  DeleteAccount: { component: DeleteAccountScreen },
-  Paywall: { component: PaywallScreen, isModal: true },
-  Settings: { component: SettingsScreen },
-  Sync: { component: SyncScreen },
+  About: { getComponent: () => AboutScreen },
+  AcceptInvite: { getComponent: () => AcceptInviteScreen },
+  Caregivers: { getComponent: () => CaregiversScreen },
+  DeleteAccount: { getComponent: () => DeleteAccountScreen },
+  Paywall: { getComponent: () => PaywallScreen, isModal: true },
+  Settings: { getComponent: () => SettingsScreen },
+  Sync: { getComponent: () => SyncScreen },
 };

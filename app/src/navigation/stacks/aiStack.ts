@@ -8,6 +8,6 @@ export type AiParams = {
 };
 
 export const aiRoutes: RouteTable<AiParams> = {
-  ChatThreads: { component: ChatThreadsScreen },
-  Chat: { component: ChatScreen },
+  ChatThreads: { getComponent: () => ChatThreadsScreen },
+  Chat: { getComponent: () => ChatScreen },
 };

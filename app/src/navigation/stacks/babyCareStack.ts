@@ -15,9 +15,9 @@ export type BabyCareParams = {
 };
 
 export const babyCareRoutes: RouteTable<BabyCareParams> = {
-  BabySetup: { component: BabySetupScreen },
-  BabyProfile: { component: BabyProfileScreen },
-  Feed: { component: FeedScreen, isModal: true },
-  Sleep: { component: SleepScreen, isModal: true },
-  TimerEnd: { component: TimerEndScreen, isModal: true },
+  BabySetup: { getComponent: () => BabySetupScreen },
+  BabyProfile: { getComponent: () => BabyProfileScreen },
+  Feed: { getComponent: () => FeedScreen, isModal: true },
+  Sleep: { getComponent: () => SleepScreen, isModal: true },
+  TimerEnd: { getComponent: () => TimerEndScreen, isModal: true },
 };

@@ -13,8 +13,8 @@ export type CycleParams = {
 };
 
 export const cycleRoutes: RouteTable<CycleParams> = {
-  CycleSetup: { component: CycleSetupScreen },
-  CycleLengths: { component: CycleLengthsScreen },
-  Periods: { component: PeriodsScreen },
-  Period: { component: PeriodScreen, isModal: true },
+  CycleSetup: { getComponent: () => CycleSetupScreen },
+  CycleLengths: { getComponent: () => CycleLengthsScreen },
+  Periods: { getComponent: () => PeriodsScreen },
+  Period: { getComponent: () => PeriodScreen, isModal: true },
 };

@@ -6,5 +6,5 @@ export type GrowthParams = {
 };
 
 export const growthRoutes: RouteTable<GrowthParams> = {
-  Growth: { component: GrowthScreen },
+  Growth: { getComponent: () => GrowthScreen },
 };

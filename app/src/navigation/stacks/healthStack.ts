@@ -13,7 +13,7 @@ export type HealthParams = {
 };
 
 export const healthRoutes: RouteTable<HealthParams> = {
-  Health: { component: HealthScreen },
-  MedicationSchedule: { component: MedicationScheduleScreen, isModal: true },
-  IllnessSummary: { component: IllnessSummaryScreen },
+  Health: { getComponent: () => HealthScreen },
+  MedicationSchedule: { getComponent: () => MedicationScheduleScreen, isModal: true },
+  IllnessSummary: { getComponent: () => IllnessSummaryScreen },
 };

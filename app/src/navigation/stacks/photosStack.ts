@@ -13,7 +13,7 @@ export type PhotosParams = {
 };
 
 export const photosRoutes: RouteTable<PhotosParams> = {
-  Camera: { component: CameraScreen, isModal: true },
-  PhotoViewer: { component: PhotoViewerScreen },
-  PhotoComparison: { component: PhotoComparisonScreen },
+  Camera: { getComponent: () => CameraScreen, isModal: true },
+  PhotoViewer: { getComponent: () => PhotoViewerScreen },
+  PhotoComparison: { getComponent: () => PhotoComparisonScreen },
 };

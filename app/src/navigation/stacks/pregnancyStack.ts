@@ -17,10 +17,10 @@ export type PregnancyParams = {
 };
 
 export const pregnancyRoutes: RouteTable<PregnancyParams> = {
-  PregnancySetup: { component: PregnancySetupScreen },
-  PregnancyDetails: { component: PregnancyDetailsScreen },
-  PregnancyWeek: { component: PregnancyWeekScreen },
-  Birth: { component: BirthScreen },
-  PregnancyEnding: { component: PregnancyEndingScreen },
-  PastPregnancies: { component: PastPregnanciesScreen },
+  PregnancySetup: { getComponent: () => PregnancySetupScreen },
+  PregnancyDetails: { getComponent: () => PregnancyDetailsScreen },
+  PregnancyWeek: { getComponent: () => PregnancyWeekScreen },
+  Birth: { getComponent: () => BirthScreen },
+  PregnancyEnding: { getComponent: () => PregnancyEndingScreen },
+  PastPregnancies: { getComponent: () => PastPregnanciesScreen },
 };

@@ -20,11 +20,11 @@ export type PumpingParams = {
 };
 
 export const pumpingRoutes: RouteTable<PumpingParams> = {
-  Pumping: { component: PumpingScreen },
-  PumpTimer: { component: PumpTimerScreen, isModal: true },
-  PumpingTrends: { component: PumpingTrendsScreen },
-  PumpingPreferences: { component: PumpingPreferencesScreen },
-  MilkContainer: { component: ContainerScreen },
-  MilkContainerForm: { component: ContainerFormScreen, isModal: true },
-  MilkEvent: { component: MilkEventScreen, isModal: true },
+  Pumping: { getComponent: () => PumpingScreen },
+  PumpTimer: { getComponent: () => PumpTimerScreen, isModal: true },
+  PumpingTrends: { getComponent: () => PumpingTrendsScreen },
+  PumpingPreferences: { getComponent: () => PumpingPreferencesScreen },
+  MilkContainer: { getComponent: () => ContainerScreen },
+  MilkContainerForm: { getComponent: () => ContainerFormScreen, isModal: true },
+  MilkEvent: { getComponent: () => MilkEventScreen, isModal: true },
 };

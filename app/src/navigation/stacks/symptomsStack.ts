@@ -14,8 +14,8 @@ export type SymptomsParams = {
 };
 
 export const symptomsRoutes: RouteTable<SymptomsParams> = {
-  DayLog: { component: DayLogScreen, isModal: true },
-  PregnancyInsights: { component: PastPregnancyInsightsScreen },
-  SymptomHistory: { component: SymptomHistoryScreen },
-  WarningSigns: { component: WarningSignsScreen },
+  DayLog: { getComponent: () => DayLogScreen, isModal: true },
+  PregnancyInsights: { getComponent: () => PastPregnancyInsightsScreen },
+  SymptomHistory: { getComponent: () => SymptomHistoryScreen },
+  WarningSigns: { getComponent: () => WarningSignsScreen },
 };

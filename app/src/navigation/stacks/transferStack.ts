@@ -8,6 +8,6 @@ export type TransferParams = {
 };
 
 export const transferRoutes: RouteTable<TransferParams> = {
-  Export: { component: ExportScreen },
-  Import: { component: ImportScreen },
+  Export: { getComponent: () => ExportScreen },
+  Import: { getComponent: () => ImportScreen },
 };

@@ -22,12 +22,12 @@ export type WellnessParams = {
 };
 
 export const wellnessRoutes: RouteTable<WellnessParams> = {
-  Wellness: { component: WellnessScreen },
-  WellnessTracker: { component: TrackerScreen },
-  WellnessEntry: { component: WellnessEntryScreen, isModal: true },
-  WeightBaseline: { component: WeightBaselineScreen, isModal: true },
-  BloodPressure: { component: BloodPressureScreen },
-  KickCounter: { component: KickCounterScreen },
-  ContractionTimer: { component: ContractionTimerScreen },
-  AppointmentSummary: { component: AppointmentSummaryScreen },
+  Wellness: { getComponent: () => WellnessScreen },
+  WellnessTracker: { getComponent: () => TrackerScreen },
+  WellnessEntry: { getComponent: () => WellnessEntryScreen, isModal: true },
+  WeightBaseline: { getComponent: () => WeightBaselineScreen, isModal: true },
+  BloodPressure: { getComponent: () => BloodPressureScreen },
+  KickCounter: { getComponent: () => KickCounterScreen },
+  ContractionTimer: { getComponent: () => ContractionTimerScreen },
+  AppointmentSummary: { getComponent: () => AppointmentSummaryScreen },
 };
