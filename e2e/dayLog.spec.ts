@@ -27,6 +27,8 @@ test('the day log saves, warns before saving, edits and deletes', async ({
   await page.getByRole('checkbox', { name: 'Chest pain' }).click();
 
   const customField = page.getByRole('textbox', { name: 'Add your own symptom' });
+  await customField.fill('fainting ');
+  await expect(page.getByRole('alert')).toContainText('fainting, spotting');
   await customField.fill('x'.repeat(101));
   await page.getByRole('button', { name: 'Add', exact: true }).click();
   await expect(page.getByText('A name can have up to 100 characters.')).toBeVisible();

@@ -9,7 +9,10 @@ test('water adds up across two devices, and habits can be undone, backdated and 
   createAccount,
   openDevice,
 }) => {
-  const account = await createAccount({ user, changes: buildWellnessChanges() });
+  const changes = buildWellnessChanges([
+    { type: 'water', glassCount: 9, start: getLocalTime('18:00', 1) },
+  ]);
+  const account = await createAccount({ user, changes });
   const { page, goOffline, goOnline, answerPicker, openTab } = await openDevice(account);
   const { page: tabletPage } = await openDevice(account);
 
@@ -21,6 +24,12 @@ test('water adds up across two devices, and habits can be undone, backdated and 
   await goOnline();
   await expect(getButton(tabletPage, /^Water, 3 glasses/)).toBeVisible();
   await expect(getButton(page, /^Water, 3 glasses/)).toBeVisible();
+
+  await getButton(tabletPage, /^Appointment summary/).click();
+  await expect(tabletPage.getByText('9 glasses a day (1 day logged)')).toBeVisible();
+  await getButton(tabletPage, 'All wellness entries').click();
+  await getButton(tabletPage, 'Water').click();
+  await expect(tabletPage.getByRole('group', { name: '9 glasses Average' })).toBeVisible();
 
   await getButton(page, 'Activity, Add').click();
   await submitFields(page, { Length: '45' });
@@ -49,7 +58,7 @@ test('the vitamin reminder is discreet, skips a day once taken and stops with th
   const account = await createAccount({ user, changes: buildWellnessChanges() });
   const { page, answerPicker, listNotifications } = await openDevice(account);
 
-  await getButton(page, 'Wellness history and settings').click();
+  await getButton(page, 'Wellness History and settings').click();
   await page.getByRole('switch', { name: 'Daily vitamin reminder' }).click();
   await getButton(page, /^Remind me at/).click();
   await answerPicker('21:00');
@@ -90,7 +99,7 @@ test('readings are checked for range, and a high one warns at once and on Today,
   await expect(getButton(page, 'Blood pressure, 138/90')).toBeVisible();
   await expect(page.getByRole('alert')).toContainText(/Call your midwife or doctor today.*138\/90/);
 
-  await getButton(page, 'Wellness history and settings').click();
+  await getButton(page, 'Wellness History and settings').click();
   await page.getByRole('switch', { name: 'Track blood glucose' }).click();
   await getButton(page, 'Blood glucose').click();
   await page.getByRole('radio', { name: 'mg/dL' }).click();
@@ -182,6 +191,6 @@ test('blood pressure after a birth warns on Today and joins the past summary', a
 
   await page.getByRole('tab', { name: 'More' }).click();
   await getButton(page, /^Past pregnancies/).click();
-  await getButton(page, 'Appointment summary').click();
+  await getButton(page, 'Pregnancy summary').click();
   await expect(page.getByText('160/95 · Very high')).toBeVisible();
 });

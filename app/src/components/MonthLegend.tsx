@@ -6,10 +6,17 @@ import { usePalette } from '@theme/PaletteContext';
 import type { DayAppearance } from './MonthGrid';
 import { Row, Typography } from './ui';
 
-type LegendMark = Pick<DayAppearance, 'marker' | 'bar' | 'hasDot'>;
+type LegendMark = Pick<DayAppearance, 'marker' | 'bar' | 'hasDot' | 'caption'>;
 
-function Swatch({ marker, bar, hasDot }: LegendMark) {
+function Swatch({ marker, bar, hasDot, caption }: LegendMark) {
   const palette = usePalette();
+  if (caption) {
+    return (
+      <Typography variant="smallLabel" tone="textMuted">
+        {caption}
+      </Typography>
+    );
+  }
   if (bar) {
     return <View style={[styles.bar, { backgroundColor: palette.accents[bar].color }]} />;
   }

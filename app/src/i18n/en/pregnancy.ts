@@ -22,13 +22,15 @@ export default {
   },
   links: {
     warningSigns: 'When to call your midwife or doctor',
+    wellness: 'Wellness',
+    wellnessSummary: 'History and settings',
     appointment: 'Appointment summary',
     appointmentSummary: 'Symptoms, readings and questions',
     detailsSummary: 'Due {{date}} · Edit or stop tracking',
   },
   inactive: {
     title: 'Here when you’re ready',
-    message: 'There’s nothing you need to do today.',
+    message: 'There’s no rush to track anything.',
     action: 'Choose what to track',
   },
   closed: {
@@ -151,6 +153,7 @@ export default {
     delete: 'Delete these logs',
     wellness: 'Wellness and readings',
     logs: 'Symptoms and day logs',
+    summary: 'Pregnancy summary',
     empty: {
       title: 'Nothing here',
       message: 'The logs of a pregnancy that you’ve finished tracking are kept here.',

@@ -84,17 +84,12 @@ export default {
   dayCount_other: '{{count}} days',
   insights: {
     title: 'Insights',
-    dateRange: '{{start}} to {{end}}',
     empty: {
       title: 'No check-ins yet',
       message: 'Log how you feel, and you’ll see what changes from week to week.',
       action: 'Log today',
     },
     emptyPast: 'No check-ins from this time',
-    noPregnancy: {
-      title: 'Nothing to show yet',
-      message: 'Go to Today to get started, or choose what to track in More.',
-    },
     missing: {
       title: 'These logs are gone',
       message: 'They were deleted, perhaps on another device.',
@@ -160,7 +155,8 @@ export default {
       severePressure: 'Blood pressure of 160/110 or higher (either number)',
       movement: 'Your baby moving less, differently or not at all',
       bleeding: 'Any vaginal bleeding or leaking fluid',
-      pretermLabor: 'Regular tightenings, cramps or pelvic pressure before 37 weeks',
+      pretermLabor:
+        'Regular tightenings, cramps, pelvic pressure or a new dull backache before 37 weeks',
       heavyBleeding: 'Heavy bleeding, or discharge that smells bad',
       headache: 'A headache that’s severe, won’t go away or gets worse',
       vision: 'Dizziness, or changes in your vision',

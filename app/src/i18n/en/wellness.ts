@@ -1,6 +1,5 @@
 export default {
   title: 'Wellness',
-  overviewLink: 'Wellness history and settings',
   type: {
     water: 'Water',
     sleep: 'Sleep',

@@ -9,8 +9,7 @@ export type SymptomsParams = {
   PregnancyInsights: { pregnancyId: string };
   /** Without `symptom`, every day log of the pregnancy. */
   SymptomHistory: { pregnancyId: string; symptom?: string };
-  /** Default `stage`: `pregnancy` while one is active, otherwise `postpartum`. */
-  WarningSigns: { stage: 'pregnancy' | 'postpartum' } | undefined;
+  WarningSigns: undefined;
 };
 
 export const symptomsRoutes: RouteTable<SymptomsParams> = {

@@ -38,7 +38,7 @@ function PastPregnancy({ pregnancy }: { pregnancy: Pregnancy }) {
         />
         <ListRow
           icon={ClipboardList}
-          title={t('links.appointment')}
+          title={t('past.summary')}
           onPress={() => navigate('AppointmentSummary', { pregnancyId })}
         />
         {pregnancy.status === 'ended' && (

@@ -19,9 +19,7 @@ export function PostpartumCard() {
     return null;
   }
   // If she is pregnant again within the year, the signs and readings are the new pregnancy's.
-  const activePregnancy = findActivePregnancy(pregnancies);
-  const stage = activePregnancy ? 'pregnancy' : 'postpartum';
-  const pregnancyId = (activePregnancy ?? bornPregnancy).id;
+  const pregnancyId = (findActivePregnancy(pregnancies) ?? bornPregnancy).id;
   return (
     <Panel title={t('postpartum.title')}>
       <BloodPressureWarning pregnancyId={pregnancyId} />
@@ -30,7 +28,7 @@ export function PostpartumCard() {
           emphasis="neutral"
           icon={TriangleAlert}
           label={t('postpartum.warningSigns')}
-          onPress={() => navigate('WarningSigns', { stage })}
+          onPress={() => navigate('WarningSigns')}
           style={styles.button}
         />
         <ActionButton

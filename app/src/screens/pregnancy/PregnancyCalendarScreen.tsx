@@ -12,16 +12,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MonthGrid, type DayAppearance } from '@components/MonthGrid';
+import { MonthLegend } from '@components/MonthLegend';
 import { ActionButton, Panel, Screen } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
 import { i18n } from '@i18n/i18n';
 import { useDayLogs } from '@screens/dayLog/hooks/useDayLogs';
 import { SPACE } from '@theme/metrics';
-import { CalendarLegend, DUE_DATE_ACCENT } from './components/CalendarLegend';
 import { MilestoneList } from './components/MilestoneList';
 import { NoPregnancyView } from './components/NoPregnancyView';
 import { formatPregnancyWeek } from './formatPregnancy';
 import { useActivePregnancy } from './hooks/useActivePregnancy';
+
+const LOGGED_MARK: DayAppearance = { hasDot: true, marker: { accent: 'brand', style: 'tinted' } };
+const DUE_DATE_MARK: DayAppearance = { marker: { accent: 'pump', style: 'filled' } };
 
 function getDayAppearance(
   dueDate: CalendarDate,
@@ -33,8 +36,8 @@ function getDayAppearance(
   const isWeekStart = date === getPregnancyWeekStart(dueDate, week);
   const isDueDate = date === dueDate;
   return {
-    ...(isLogged && { hasDot: true, marker: { accent: 'brand', style: 'tinted' } }),
-    ...(isDueDate && { marker: { accent: DUE_DATE_ACCENT, style: 'filled' } }),
+    ...(isLogged && LOGGED_MARK),
+    ...(isDueDate && DUE_DATE_MARK),
     ...(isWeekStart && { caption: t('weekCaption', { week }) }),
     description: compact([
       isDueDate && t('dueDate'),
@@ -74,7 +77,16 @@ function PregnancyCalendar({ dueDate }: { dueDate: CalendarDate }) {
           getDayAppearance={(date) => getDayAppearance(dueDate, date, loggedDates.has(date))}
           onPressDay={(date) => navigate('DayLog', { date })}
         />
-        <CalendarLegend week={gestation.week} />
+        <MonthLegend
+          items={[
+            { ...LOGGED_MARK, label: t('pregnancy:calendar.logged') },
+            {
+              caption: t('pregnancy:calendar.weekCaption', { week: gestation.week }),
+              label: t('pregnancy:calendar.newWeek'),
+            },
+            { ...DUE_DATE_MARK, label: t('pregnancy:calendar.dueDate') },
+          ]}
+        />
       </Panel>
       <MilestoneList dueDate={dueDate} />
     </Screen>

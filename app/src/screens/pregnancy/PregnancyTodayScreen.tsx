@@ -8,7 +8,7 @@ import { SymptomCheckInCard } from '@screens/symptoms/SymptomCheckInCard';
 import { WellnessTiles } from '@screens/wellness/WellnessTiles';
 import { BirthPrompt } from './components/BirthPrompt';
 import { NoPregnancyView } from './components/NoPregnancyView';
-import { PregnancyLinks } from './components/PregnancyLinks';
+import { PregnancyLinks, WarningSignsLink } from './components/PregnancyLinks';
 import { PregnancyTodayHeader } from './components/PregnancyTodayHeader';
 import { RecoveryNotice } from './components/RecoveryNotice';
 import { WeekCard } from './components/WeekCard';
@@ -24,7 +24,9 @@ function ActivePregnancyCards({ pregnancy }: { pregnancy: Pregnancy }) {
       <WeekCard pregnancy={pregnancy} />
       {showsBirthPrompt && <BirthPrompt pregnancy={pregnancy} />}
       <SymptomCheckInCard pregnancy={pregnancy} />
-      <WellnessTiles pregnancy={pregnancy} />
+      <WellnessTiles pregnancy={pregnancy}>
+        <WarningSignsLink />
+      </WellnessTiles>
       <PregnancyLinks pregnancy={pregnancy} showsBirth={!showsBirthPrompt} />
     </>
   );

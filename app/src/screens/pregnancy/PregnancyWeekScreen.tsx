@@ -9,6 +9,7 @@ import { ActionButton, GlyphButton, Row, Screen, Tag } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
 import { useRunWithPremium } from '@hooks/usePremium';
 import type { RouteProps } from '@navigation/types';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import { RequireActivePregnancy } from './components/RequireActivePregnancy';
 import { WeekPager } from './components/WeekPager';
 
@@ -21,6 +22,7 @@ function PregnancyWeeks({
 }) {
   const { t } = useTranslation('pregnancy');
   const { navigate } = useNavigation();
+  const hasLargeText = useHasLargeText();
   const runWithPremium = useRunWithPremium();
   const currentWeek = getGestation(pregnancy.dueDate, useCurrentDate()).week;
   const [week, setWeek] = useState(initialWeek ?? currentWeek);
@@ -29,7 +31,7 @@ function PregnancyWeeks({
 
   const accessory =
     week === currentWeek ? (
-      <Tag label={t('weeks.current')} />
+      !hasLargeText && <Tag label={t('weeks.current')} />
     ) : (
       <ActionButton
         emphasis="plain"

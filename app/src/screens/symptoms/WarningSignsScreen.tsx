@@ -6,7 +6,6 @@ import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GlyphBadge, ListPanel, Notice, Row, Screen, Typography } from '@components/ui';
-import type { RouteProps } from '@navigation/types';
 import { useActivePregnancy } from '@screens/pregnancy/hooks/useActivePregnancy';
 import { SPACE } from '@theme/metrics';
 import { getUrgencyAccent } from './components/CareWarning';
@@ -23,7 +22,7 @@ function WarningSignList({ urgency, stage }: { urgency: CareUrgency; stage: LogS
   const accent = getUrgencyAccent(urgency);
   return (
     <ListPanel>
-      <Row gap="medium" style={styles.row}>
+      <Row gap="medium" wrap={false} style={styles.row}>
         <GlyphBadge icon={URGENCY_ICONS[urgency]} accent={accent} />
         <Typography variant="strong" tone={accent} role="heading">
           {t(`signs.heading.${urgency}`)}
@@ -38,10 +37,9 @@ function WarningSignList({ urgency, stage }: { urgency: CareUrgency; stage: LogS
   );
 }
 
-export function WarningSignsScreen({ route }: RouteProps<'WarningSigns'>) {
+export function WarningSignsScreen() {
   const { t } = useTranslation('symptoms');
-  const defaultStage = useActivePregnancy() ? 'pregnancy' : 'postpartum';
-  const stage = route.params?.stage ?? defaultStage;
+  const stage = useActivePregnancy() ? 'pregnancy' : 'postpartum';
   return (
     <Screen title={t('signs.title')} subtitle={t(`signs.subtitle.${stage}`)}>
       {CARE_URGENCIES.map((urgency) => (

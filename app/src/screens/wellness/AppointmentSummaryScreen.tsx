@@ -62,6 +62,7 @@ function useAppointmentSummary(pregnancy: Pregnancy, firstDate: CalendarDate) {
       pregnancy,
       firstDate,
       lastDate,
+      today,
       dayLogs,
       events,
       openQuestions,
@@ -90,7 +91,7 @@ function AppointmentSummary({ pregnancy }: { pregnancy: Pregnancy }) {
   const [firstDate, setFirstDate] = useState(
     periods.find(({ count }) => count === DEFAULT_WEEK_COUNT)?.value ?? start,
   );
-  const { title, sections, text, questions, lastDate } = useAppointmentSummary(
+  const { title, subtitle, sections, text, questions, lastDate } = useAppointmentSummary(
     pregnancy,
     firstDate,
   );
@@ -103,6 +104,7 @@ function AppointmentSummary({ pregnancy }: { pregnancy: Pregnancy }) {
   return (
     <Screen
       title={title}
+      subtitle={subtitle}
       footer={
         <ActionButton
           main

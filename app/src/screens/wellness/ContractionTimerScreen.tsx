@@ -12,6 +12,7 @@ import { Stopwatch } from '@components/Stopwatch';
 import { ActionButton, Notice, Row, Typography } from '@components/ui';
 import { useNow, useNowEachSecond } from '@hooks/useNow';
 import type { RouteProps } from '@navigation/types';
+import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { LastHourPanel } from './components/LastHourPanel';
 import { RequirePregnancy } from './components/RequirePregnancy';
 import { TimerButton } from './components/TimerButton';
@@ -65,8 +66,8 @@ function ContractionControls({
         />
       )}
       {!runningTimer && lastContraction && (
-        <Row justify="space-between">
-          <Typography variant="detail" tone="textSoft">
+        <Row justify="space-between" wrap={false}>
+          <Typography variant="detail" tone="textSoft" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {t('contractions.sinceLast')}
           </Typography>
           <Stopwatch

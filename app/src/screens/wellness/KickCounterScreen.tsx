@@ -14,7 +14,6 @@ import { useTranslation } from 'react-i18next';
 import { Stopwatch } from '@components/Stopwatch';
 import {
   ActionButton,
-  Column,
   GlyphButton,
   ListPanel,
   Notice,
@@ -57,22 +56,23 @@ function KickControls({
   return (
     <>
       {session && (
-        <Row>
-          <Column fill>
-            <Stopwatch variant="figure" getDurationMs={(now) => getElapsedMs(session.start, now)} />
-          </Column>
-          <GlyphButton
-            icon={Minus}
-            accent={accent}
-            label={t('kicks.remove')}
-            disabled={session.kickCount === 0}
-            onPress={() => saveEvent({ ...session, kickCount: session.kickCount - 1 })}
-          />
-          <ActionButton
-            accent={accent}
-            label={t(`timer.stopLabel.${type}`)}
-            onPress={() => stopTimer(session)}
-          />
+        <Row justify="space-between" wrap={false}>
+          <Stopwatch variant="figure" getDurationMs={(now) => getElapsedMs(session.start, now)} />
+          <Row wrap={false}>
+            <GlyphButton
+              icon={Minus}
+              accent={accent}
+              label={t('kicks.remove')}
+              disabled={session.kickCount === 0}
+              onPress={() => saveEvent({ ...session, kickCount: session.kickCount - 1 })}
+            />
+            <ActionButton
+              accent={accent}
+              label={t('timer.stop')}
+              aria-label={t(`timer.stopLabel.${type}`)}
+              onPress={() => stopTimer(session)}
+            />
+          </Row>
         </Row>
       )}
       {session ? (

@@ -1,6 +1,6 @@
 import { WELLNESS_TIMER_TYPES, type Pregnancy } from '@moonwren/core';
 import { useNavigation } from '@react-navigation/native';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Row } from '@components/ui';
@@ -13,7 +13,14 @@ import { TIMER_ROUTES } from './timerRoutes';
 /** The tiles above the timers' buttons. */
 const LEADING_TILE_COUNT = 4;
 
-export function WellnessTiles({ pregnancy }: { pregnancy: Pregnancy }) {
+/** `children` follow the timers' buttons. */
+export function WellnessTiles({
+  pregnancy,
+  children,
+}: {
+  pregnancy: Pregnancy;
+  children: ReactNode;
+}) {
   const { t } = useTranslation('wellness');
   const navigation = useNavigation();
   const { visibleTrackers } = useWellnessPreferences();
@@ -40,13 +47,8 @@ export function WellnessTiles({ pregnancy }: { pregnancy: Pregnancy }) {
           />
         ))}
       </Row>
+      {children}
       {renderTiles(visibleTrackers.slice(LEADING_TILE_COUNT))}
-      <ActionButton
-        emphasis="neutral"
-        icon={SlidersHorizontal}
-        label={t('overviewLink')}
-        onPress={() => navigation.navigate('Wellness', params)}
-      />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { countDaysBetween, findDayLogWarnings, type LogContext } from '@moonwren
 import { useWatch } from 'react-hook-form';
 import { useCurrentDate } from '@hooks/useNow';
 import { DayLogWarningNotice } from '@screens/symptoms/components/DayLogWarningNotice';
+import { resolveSymptomName } from '@screens/symptoms/symptomLabels';
 import { useHasLargeText } from '@theme/WindowWidthContext';
 import type { DayLogFormState } from '../hooks/useDayLogForm';
 
@@ -10,10 +11,12 @@ const CURRENT_WARNING_MAX_AGE_DAYS = 1;
 
 /** The warning for the form's unsaved values. With large text, its full text would cover the form. */
 export function DraftWarning({ form, context }: { form: DayLogFormState; context: LogContext }) {
-  const [date, flow, symptoms, severities] = useWatch({
+  const [date, flow, selectedSymptoms, severities, typedSymptom = ''] = useWatch({
     control: form.control,
-    name: ['date', 'flow', 'symptoms', 'severities'],
+    name: ['date', 'flow', 'symptoms', 'severities', 'typedSymptom'],
   });
+  // Save also adds the typed symptom.
+  const symptoms = [...selectedSymptoms, resolveSymptomName(typedSymptom.trim(), [])];
   const today = useCurrentDate();
   const hasLargeText = useHasLargeText();
   return (

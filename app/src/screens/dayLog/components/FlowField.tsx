@@ -3,16 +3,14 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import DropletOff from 'lucide-react-native/icons/droplet-off';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Panel, Row, Touchable, Typography } from '@components/ui';
 import { getEmphasisColors } from '@theme/emphasis';
 import { CORNER, SIZE, SPACE } from '@theme/metrics';
 import { getToneColor } from '@theme/palette';
 import { usePalette } from '@theme/PaletteContext';
+import { useHasLargeText, useIsCompactWindow } from '@theme/WindowWidthContext';
 import type { DayLogFormState } from '../hooks/useDayLogForm';
-
-/** Below this width the five labels need part of the card's padding. */
-const NARROW_WINDOW_WIDTH = 350;
 
 const FLOW_ICON_PROPS: Record<Flow, { size: number; fillOpacity: number }> = {
   none: { size: SIZE.icon, fillOpacity: 0 },
@@ -31,7 +29,7 @@ interface FlowOptionProps {
 function FlowOption({ flow, isSelected, onPress }: FlowOptionProps) {
   const { t } = useTranslation('dayLog');
   const palette = usePalette();
-  const minWidth = SIZE.target * useWindowDimensions().fontScale;
+  const hasLargeText = useHasLargeText();
   const Icon = flow === 'none' ? DropletOff : Droplet;
   const accent = flow === 'none' ? 'brand' : 'menstrual';
   const { tone, ...colors } = getEmphasisColors(palette, accent, isSelected ? 'tinted' : 'neutral');
@@ -42,7 +40,12 @@ function FlowOption({ flow, isSelected, onPress }: FlowOptionProps) {
       aria-checked={isSelected}
       repeatable
       onPress={onPress}
-      style={[styles.option, colors, { minWidth }, isSelected && { borderColor: color }]}>
+      style={[
+        styles.option,
+        colors,
+        hasLargeText && styles.wideOption,
+        isSelected && { borderColor: color },
+      ]}>
       <View style={styles.icon}>
         <Icon aria-hidden color={color} fill={color} {...FLOW_ICON_PROPS[flow]} />
       </View>
@@ -57,7 +60,7 @@ export function FlowField({ form, stage }: { form: DayLogFormState; stage: LogSt
   const { t } = useTranslation('dayLog');
   const { field } = useController({ control: form.control, name: 'flow' });
   const backgroundColor = usePalette().fill;
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isCompact = useIsCompactWindow();
   const label = t(`flowLabel.${stage}`);
   return (
     <Panel title={label}>
@@ -66,7 +69,7 @@ export function FlowField({ form, stage }: { form: DayLogFormState; stage: LogSt
         wrap
         role="radiogroup"
         aria-label={label}
-        style={[styles.track, { backgroundColor }, isNarrow && styles.widenedTrack]}>
+        style={[styles.track, { backgroundColor }, isCompact && styles.widenedTrack]}>
         {FLOWS.map((flow) => (
           <FlowOption
             key={flow}
@@ -82,13 +85,16 @@ export function FlowField({ form, stage }: { form: DayLogFormState; stage: LogSt
 
 const styles = StyleSheet.create({
   track: { borderRadius: CORNER.control },
+  // On a small phone the five labels need part of the card's padding.
   widenedTrack: { marginHorizontal: -SPACE.small },
   option: {
     flex: 1,
+    minWidth: SIZE.target,
     alignItems: 'center',
     paddingVertical: SPACE.small,
     borderRadius: CORNER.control,
     borderWidth: SIZE.outline,
   },
+  wideOption: { minWidth: '40%' },
   icon: { height: SIZE.largeIcon, justifyContent: 'center' },
 });

@@ -3,7 +3,7 @@ import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useField } from '@components/form';
-import { ActionButton, Row, Touchable, Typography } from '@components/ui';
+import { ActionButton, RadioChips, Row, Touchable, Typography } from '@components/ui';
 import { CORNER, SIZE, SPACE } from '@theme/metrics';
 import { usePalette } from '@theme/PaletteContext';
 import { useHasLargeText } from '@theme/WindowWidthContext';
@@ -18,7 +18,7 @@ interface ScoreControlProps {
 
 function ScoreSlider({ name, value, onChange }: ScoreControlProps) {
   const { t } = useTranslation('dayLog');
-  const { accents, outline } = usePalette();
+  const { accents, outline, textMuted } = usePalette();
   const { color } = accents[SCORE_ACCENTS[name]];
   const label = t(`score.${name}.label`);
   const valueText = value === undefined ? t('scoreUnset') : getScoreLabel(name, value);
@@ -43,7 +43,7 @@ function ScoreSlider({ name, value, onChange }: ScoreControlProps) {
         onSlidingComplete={onChange}
         minimumTrackTintColor={value === undefined ? outline : color}
         maximumTrackTintColor={outline}
-        thumbTintColor={value === undefined ? outline : color}
+        thumbTintColor={value === undefined ? textMuted : color}
         style={styles.slider}
       />
     </View>
@@ -93,13 +93,14 @@ export function ScoreField({ form, name }: { form: DayLogFormState; name: ScoreN
   const label = t(`score.${name}.label`);
   // With large text the options display numbers, so the header names the level.
   const valueKey = useHasLargeText() ? 'scoreOption' : 'scoreValue';
+  const hasLargeText = useHasLargeText();
   const { value, setValue } = useField<number, DayLogValues, DayLog>({
     control: form.control,
     name,
     label,
   });
   return (
-    <View>
+    <View style={hasLargeText && styles.padded}>
       <Row style={styles.header}>
         <Row fill wrap align="baseline">
           <Typography variant="strong">{label}</Typography>
@@ -123,12 +124,22 @@ export function ScoreField({ form, name }: { form: DayLogFormState; name: ScoreN
         )}
       </Row>
       <ScoreSlider name={name} value={value} onChange={setValue} />
-      <ScoreOptions name={name} value={value} onChange={setValue} />
+      {hasLargeText ? (
+        <RadioChips
+          label={label}
+          options={SCORES.map((score) => ({ value: score, label: getScoreLabel(name, score) }))}
+          value={value}
+          onChange={setValue}
+        />
+      ) : (
+        <ScoreOptions name={name} value={value} onChange={setValue} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  padded: { paddingVertical: SPACE.small },
   header: { minHeight: SIZE.target, marginRight: -SPACE.medium },
   // Half an option's width, so that each stop is above the center of its option.
   sliderTrack: { paddingHorizontal: '10%' },

@@ -3,10 +3,24 @@ import { useNavigation } from '@react-navigation/native';
 import BabyIcon from 'lucide-react-native/icons/baby';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { ListPanel, ListRow } from '@components/ui';
+import { ActionButton, ListPanel, ListRow } from '@components/ui';
 import { formatCalendarDate } from '@i18n/formatTime';
+
+export function WarningSignsLink() {
+  const { t } = useTranslation('pregnancy');
+  const { navigate } = useNavigation();
+  return (
+    <ActionButton
+      emphasis="neutral"
+      icon={TriangleAlert}
+      label={t('links.warningSigns')}
+      onPress={() => navigate('WarningSigns')}
+    />
+  );
+}
 
 interface PregnancyLinksProps {
   pregnancy: Pregnancy;
@@ -19,10 +33,10 @@ export function PregnancyLinks({ pregnancy, showsBirth }: PregnancyLinksProps) {
   return (
     <ListPanel>
       <ListRow
-        icon={TriangleAlert}
-        accent="warning"
-        title={t('links.warningSigns')}
-        onPress={() => navigate('WarningSigns')}
+        icon={SlidersHorizontal}
+        title={t('links.wellness')}
+        summary={t('links.wellnessSummary')}
+        onPress={() => navigate('Wellness', { pregnancyId: pregnancy.id })}
       />
       <ListRow
         icon={ClipboardList}

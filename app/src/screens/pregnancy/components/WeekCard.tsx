@@ -2,9 +2,9 @@ import { getGestation, PREGNANCY_LENGTH_DAYS, type Pregnancy } from '@moonwren/c
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column, Glyph, Panel, RingMeter, Row, Typography } from '@components/ui';
-import { useIsCompactWindow } from '@theme/WindowWidthContext';
+import { useHasLargeText, useIsCompactWindow } from '@theme/WindowWidthContext';
 import { useCurrentDate } from '@hooks/useNow';
 import { joinDetails } from '@i18n/joinDetails';
 import {
@@ -18,15 +18,13 @@ import { getWeekContent } from '../weekContent';
 const RING_SIZE = { regular: 120, compact: 96 };
 const NO_BREAK_SPACE = '\u00a0';
 const MAX_RING_FONT_SCALE = 1.3;
-/** Below this width, multiplied by the font scale, the text wraps under the ring. */
-const MIN_TEXT_WIDTH = 128;
 
 /** Today's summary of the current week, which it opens. */
 export function WeekCard({ pregnancy: { dueDate, fetusCount } }: { pregnancy: Pregnancy }) {
   const { t } = useTranslation('pregnancy');
   const { navigate } = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = useIsCompactWindow();
+  const hasLargeText = useHasLargeText();
+  const isCompact = useIsCompactWindow() && !hasLargeText;
   const ringSize = isCompact ? RING_SIZE.compact : RING_SIZE.regular;
   const today = useCurrentDate();
   const gestation = getGestation(dueDate, today);
@@ -44,12 +42,11 @@ export function WeekCard({ pregnancy: { dueDate, fetusCount } }: { pregnancy: Pr
           <Typography variant="small" tone="textSoft" maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
             {t('weekLabel')}
           </Typography>
-          <Typography variant={isCompact ? 'title' : 'hero'}>{gestation.week}</Typography>
+          <Typography variant={isCompact ? 'title' : 'hero'} maxFontSizeMultiplier={1}>
+            {gestation.week}
+          </Typography>
         </RingMeter>
-        <Column
-          gap="tiny"
-          fill
-          style={{ minWidth: Math.min(MIN_TEXT_WIDTH * fontScale, width - ringSize) }}>
+        <Column gap="tiny" fill style={hasLargeText && styles.fullWidth}>
           <Typography variant="smallLabel" tone="brand">
             {joinDetails(trimester, formatGestation(gestation).replace(' ', NO_BREAK_SPACE))}
           </Typography>
@@ -70,3 +67,5 @@ export function WeekCard({ pregnancy: { dueDate, fetusCount } }: { pregnancy: Pr
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { minWidth: '100%' } });

@@ -84,8 +84,8 @@ export function HeatMapLegend({ hasGaps }: { hasGaps: boolean }) {
   const styles = useStyles();
   return (
     <Row justify="space-between" wrap>
-      <Row gap="tiny">
-        <Typography variant="small" tone="textSoft">
+      <Row gap="tiny" wrap={false} style={styles.scale}>
+        <Typography variant="small" tone="textSoft" style={styles.minLabel}>
           {t('heatMap.less')}
         </Typography>
         <View style={[styles.swatch, styles.zeroSwatch]} />
@@ -109,7 +109,9 @@ export function HeatMapLegend({ hasGaps }: { hasGaps: boolean }) {
 }
 
 const useStyles = createThemedStyles((palette) => ({
+  scale: { maxWidth: '100%' },
   swatch: { width: SPACE.medium, height: SPACE.medium, borderRadius: CELL_RADIUS },
+  minLabel: { flexShrink: 0 },
   zeroSwatch: { backgroundColor: palette.fill },
   shadeSwatch: { backgroundColor: palette.accents.brand.color },
   gapSwatch: { borderWidth: SIZE.outline, borderColor: palette.outline },

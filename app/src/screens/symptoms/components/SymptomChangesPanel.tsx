@@ -12,8 +12,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipRow, Column, Glyph, Panel, Row, Typography } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
-import { SIZE } from '@theme/metrics';
+import { SIZE, SPACE } from '@theme/metrics';
 import type { Accent } from '@theme/palette';
+import { useIsCompactWindow } from '@theme/WindowWidthContext';
 import { getSymptomLabel } from '../symptomLabels';
 
 const TREND_STYLES: Record<SymptomTrend, { icon: LucideIcon; accent: Accent }> = {
@@ -30,6 +31,7 @@ interface SymptomChangesPanelProps {
 
 export function SymptomChangesPanel({ dayLogs, onOpenSymptom }: SymptomChangesPanelProps) {
   const { t } = useTranslation('symptoms');
+  const isCompact = useIsCompactWindow();
   const changes = compareSymptomWeeks(dayLogs, useCurrentDate());
 
   function renderTrend(trend: SymptomTrend) {
@@ -38,8 +40,8 @@ export function SymptomChangesPanel({ dayLogs, onOpenSymptom }: SymptomChangesPa
     const trendChanges = changes?.filter((change) => change.trend === trend) ?? [];
     return (
       trendChanges.length > 0 && (
-        <Row key={trend} align="flex-start">
-          <Row style={styles.trendLabel}>
+        <Row key={trend} gap="none" align="flex-start" wrap={isCompact} style={styles.trend}>
+          <Row style={isCompact ? styles.fullWidth : styles.trendLabel}>
             <Glyph icon={icon} tone={accent} />
             <Typography variant="label" tone={accent}>
               {label}
@@ -76,5 +78,7 @@ export function SymptomChangesPanel({ dayLogs, onOpenSymptom }: SymptomChangesPa
 }
 
 const styles = StyleSheet.create({
+  trend: { columnGap: SPACE.small },
+  fullWidth: { width: '100%', paddingTop: SPACE.tiny },
   trendLabel: { minWidth: TREND_LABEL_MIN_WIDTH, minHeight: SIZE.target },
 });

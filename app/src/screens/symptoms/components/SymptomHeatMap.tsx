@@ -51,15 +51,15 @@ function HeatMapRow({ symptom, dayCount, weeks, onOpenSymptom }: HeatMapProps & 
       aria-label={t('heatMap.rowLabel', { symptom: label, days, peak })}
       onPress={() => onOpenSymptom(symptom)}
       style={styles.row}>
-      <Row gap="tiny">
-        <Column fill>
+      <Row gap="tiny" wrap={false}>
+        <Row fill gap="none" justify="space-between" style={styles.rowTitle}>
           <Typography variant="label" numberOfLines={2}>
             {label}
           </Typography>
-        </Column>
-        <Typography variant="small" tone="textSoft">
-          {days}
-        </Typography>
+          <Typography variant="small" tone="textSoft" style={styles.dayCount}>
+            {days}
+          </Typography>
+        </Row>
         <Glyph icon={ChevronRight} tone="textMuted" size={SIZE.smallIcon} />
       </Row>
       <HeatMapCells
@@ -101,4 +101,6 @@ export function SymptomHeatMap({
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZE.target, gap: SPACE.tiny, paddingTop: SPACE.tiny },
+  rowTitle: { columnGap: SPACE.small },
+  dayCount: { flexShrink: 0 },
 });

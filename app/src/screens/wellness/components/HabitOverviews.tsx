@@ -16,6 +16,7 @@ import { Column, FigureRow, Glyph, Panel, Row, Tag, Typography } from '@componen
 import { useCurrentDate } from '@hooks/useNow';
 import { formatCalendarDate, formatRelativeDay } from '@i18n/formatTime';
 import { SIZE } from '@theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { formatHabitTotal, MINUTES_PER_HOUR } from '../formatWellness';
 import { usePregnancyEvents } from '../hooks/usePregnancyEvents';
 import { WELLNESS_STYLES } from '../presentations';
@@ -35,6 +36,7 @@ function useHabitWeek(pregnancy: Pregnancy, type: HabitType) {
     .map((date) => ({
       label: formatCalendarDate(date, 'shortWeekday'),
       total: totals.get(date) ?? 0,
+      isComplete: date < today,
     }));
   const descriptions = days.map(({ label, total }) =>
     t('summary.line', {
@@ -61,11 +63,12 @@ export function HabitOverview({
   const { days, loggedDays, lastDay, summary } = useHabitWeek(pregnancy, type);
   const { accent } = WELLNESS_STYLES[type];
   const isInHours = type === 'sleep';
-  const average = { label: t('habit.average'), total: meanBy(loggedDays, ({ total }) => total) };
+  const completeDays = loggedDays.filter(({ isComplete }) => isComplete);
+  const average = { label: t('habit.average'), total: meanBy(completeDays, ({ total }) => total) };
   return (
     <Panel>
       <FigureRow
-        figures={(loggedDays.length > 0 ? [lastDay, average] : [lastDay]).map(
+        figures={(completeDays.length > 0 ? [lastDay, average] : [lastDay]).map(
           ({ label, total }) => ({ label, value: formatHabitTotal(type, total), tone: accent }),
         )}
       />
@@ -97,7 +100,13 @@ export function VitaminOverview({ pregnancy }: { pregnancy: Pregnancy }) {
   return (
     <>
       <Panel title={t('vitamin.title')} accessory={<Tag label={takenDays} accent={accent} />}>
-        <Row accessible role="img" aria-label={summary} justify="space-between" gap="tiny" wrap>
+        <Row
+          accessible
+          role="img"
+          aria-label={summary}
+          justify="space-between"
+          gap="tiny"
+          wrap={false}>
           {days.map(({ label, total }) => (
             <Column key={label} gap="tiny" align="center">
               <Glyph
@@ -105,7 +114,10 @@ export function VitaminOverview({ pregnancy }: { pregnancy: Pregnancy }) {
                 tone={total > 0 ? accent : 'textMuted'}
                 size={SIZE.largeIcon}
               />
-              <Typography variant="small" tone="textSoft">
+              <Typography
+                variant="small"
+                tone="textSoft"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {label}
               </Typography>
             </Column>

@@ -1,8 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { Column, Panel, Row, Typography } from '@components/ui';
+import { SPACE } from '@theme/metrics';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import type { SummarySection } from '../summary/formatAppointmentSummary';
 
 export function SummarySectionPanel({ heading, lines }: SummarySection) {
+  const hasLargeText = useHasLargeText();
   return (
     <Panel title={heading}>
       <Column gap="small">
@@ -12,17 +15,17 @@ export function SummarySectionPanel({ heading, lines }: SummarySection) {
               {line}
             </Typography>
           ) : (
-            <Row key={index} accessible align="flex-start">
+            <Row key={index} accessible gap="none" align="flex-start" style={styles.line}>
               <Typography
                 variant="label"
                 tone={line.isFlagged ? 'danger' : 'text'}
-                style={styles.cell}>
+                style={hasLargeText ? styles.fullWidth : styles.label}>
                 {line.label}
               </Typography>
               <Typography
                 variant="detail"
                 tone={line.isFlagged ? 'danger' : 'text'}
-                style={styles.cell}>
+                style={hasLargeText ? styles.fullWidth : styles.value}>
                 {line.value}
               </Typography>
             </Row>
@@ -33,4 +36,9 @@ export function SummarySectionPanel({ heading, lines }: SummarySection) {
   );
 }
 
-const styles = StyleSheet.create({ cell: { flex: 1 } });
+const styles = StyleSheet.create({
+  line: { columnGap: SPACE.small },
+  label: { flex: 2 },
+  value: { flex: 3 },
+  fullWidth: { width: '100%' },
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Glyph, Row, Touchable, Typography } from '@components/ui';
 import { CORNER, SIZE, SPACE } from '@theme/metrics';
 import { createThemedStyles } from '@theme/PaletteContext';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import { WELLNESS_STYLES, type TrackerType } from '../presentations';
 
 interface TileProps {
@@ -19,14 +20,15 @@ interface TileProps {
 export function Tile({ type, label, value, action, ...pressProps }: TileProps) {
   const { t } = useTranslation('wellness');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { icon, accent } = WELLNESS_STYLES[type];
   const title = label ?? t(`type.${type}`);
   return (
     <Touchable
       {...pressProps}
       aria-label={[title, value, action?.label].filter(Boolean).join(', ')}
-      style={styles.tile}>
-      <Row gap="tiny">
+      style={[styles.tile, hasLargeText && styles.fullWidth]}>
+      <Row gap="tiny" wrap={false}>
         <Glyph icon={icon} tone={accent} size={SIZE.smallIcon} />
         <Typography variant="smallLabel" tone={accent} style={styles.label}>
           {title}
@@ -52,5 +54,6 @@ const useStyles = createThemedStyles((palette) => ({
     borderColor: palette.outline,
     backgroundColor: palette.card,
   },
+  fullWidth: { flexBasis: '100%' },
   label: { flexGrow: 1 },
 }));

@@ -6,6 +6,7 @@ import { getEmphasisColors } from '@theme/emphasis';
 import { CORNER, SIZE, SPACE } from '@theme/metrics';
 import type { Tone } from '@theme/palette';
 import { usePalette } from '@theme/PaletteContext';
+import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { WELLNESS_STYLES } from '../presentations';
 
 interface TimerButtonProps {
@@ -35,11 +36,19 @@ export function TimerButton({ type, label, hint, renderValue, onPress }: TimerBu
       onPress={onPress}
       style={[styles.button, { minHeight, backgroundColor, borderColor }]}>
       {renderValue?.(tone)}
-      <Typography variant={renderValue ? 'heading' : 'title'} tone={tone} align="center">
+      <Typography
+        variant={renderValue ? 'heading' : 'title'}
+        tone={tone}
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {label}
       </Typography>
       {hint ? (
-        <Typography variant="detail" tone={tone} align="center">
+        <Typography
+          variant="detail"
+          tone={tone}
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {hint}
         </Typography>
       ) : null}

@@ -1,10 +1,12 @@
 import type { Pregnancy, WellnessTimer, WellnessTimerType } from '@moonwren/core';
 import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, EmptyView, Screen, Separator } from '@components/ui';
+import { ActionButton, EmptyView, GlyphButton, Screen, Separator } from '@components/ui';
 import { useDatabaseStatus } from '@hooks/useRecords';
 import { useScreenAwake } from '@hooks/useScreenAwake';
+import { useHasLargeText } from '@theme/WindowWidthContext';
 import { WELLNESS_STYLES } from '../presentations';
 import { EventHistory } from './EventHistory';
 
@@ -28,6 +30,7 @@ export function TimerScreen({
 }: TimerScreenProps) {
   const { t } = useTranslation('wellness');
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const isActive = pregnancy.status === 'active';
   const isHistoryLoaded = useDatabaseStatus((status) => status.isHistoryLoaded);
   const stoppedTimers = useMemo(() => timers.filter(({ end }) => end !== undefined), [timers]);
@@ -44,17 +47,24 @@ export function TimerScreen({
       </Screen>
     );
   }
+  const addProps = {
+    accent: WELLNESS_STYLES[type].accent,
+    onPress: () => navigation.navigate('WellnessEntry', { pregnancyId: pregnancy.id, type }),
+  };
   return (
     <Screen
       title={t(`timer.title.${type}`)}
       accessory={
-        <ActionButton
-          emphasis="plain"
-          accent={WELLNESS_STYLES[type].accent}
-          label={t('timer.addPast')}
-          aria-label={t(`add.${type}`)}
-          onPress={() => navigation.navigate('WellnessEntry', { pregnancyId: pregnancy.id, type })}
-        />
+        hasLargeText ? (
+          <GlyphButton {...addProps} icon={Plus} label={t(`add.${type}`)} />
+        ) : (
+          <ActionButton
+            {...addProps}
+            emphasis="plain"
+            label={t('timer.addPast')}
+            aria-label={t(`add.${type}`)}
+          />
+        )
       }
       footer={
         <>

@@ -37,6 +37,7 @@ interface SummaryInput {
   pregnancy: Pregnancy;
   firstDate: CalendarDate;
   lastDate: CalendarDate;
+  today: CalendarDate;
   dayLogs: readonly DayLog[];
   /** Newest first. */
   events: readonly PregnancyEvent[];
@@ -50,6 +51,7 @@ function formatListItem(line: SummaryLine): string {
 
 function formatSections({
   pregnancy,
+  today,
   dayLogs,
   events,
   preferences,
@@ -82,7 +84,7 @@ function formatSections({
       heading: t('timer.historyTitle.contraction'),
       lines: formatContractionLines(selectEvents(events, 'contraction')),
     },
-    { heading: t('summary.habits'), lines: formatHabitLines(events) },
+    { heading: t('summary.habits'), lines: formatHabitLines(events, today) },
   ].filter(({ lines }) => lines.length > 0);
 }
 
@@ -96,13 +98,16 @@ export function formatAppointmentSummary(input: SummaryInput) {
   } = input;
   const title = t(status === 'active' ? 'summary.title' : 'summary.pastTitle');
   const sections = formatSections(input);
+  const subtitle =
+    status === 'active'
+      ? joinDetails(
+          formatGestation(getGestation(dueDate, lastDate)),
+          t('summary.due', { date: formatCalendarDate(dueDate, 'withYear') }),
+        )
+      : undefined;
   const headerLines = compact([
     title,
-    status === 'active' &&
-      joinDetails(
-        formatGestation(getGestation(dueDate, lastDate)),
-        t('summary.due', { date: formatCalendarDate(dueDate, 'withYear') }),
-      ),
+    subtitle,
     t('summary.period', {
       firstDate: formatCalendarDate(firstDate, 'withYear'),
       lastDate: formatCalendarDate(lastDate, 'withYear'),
@@ -117,6 +122,7 @@ export function formatAppointmentSummary(input: SummaryInput) {
   );
   return {
     title,
+    subtitle,
     sections,
     text: [headerLines.join('\n'), ...paragraphs, t('summary.source')].join('\n\n'),
   };

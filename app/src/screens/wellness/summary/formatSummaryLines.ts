@@ -10,6 +10,7 @@ import {
   sumHabitByDate,
   summarizeContractions,
   toLocalDate,
+  type CalendarDate,
   type Contraction,
   type DayLogSummary,
   type KickSession,
@@ -196,9 +197,15 @@ export function formatContractionLines(contractions: readonly Contraction[]): Su
   });
 }
 
-export function formatHabitLines(events: readonly PregnancyEvent[]): SummaryLine[] {
+/** Averages leave out `today`, whose total is incomplete. */
+export function formatHabitLines(
+  events: readonly PregnancyEvent[],
+  today: CalendarDate,
+): SummaryLine[] {
   return HABIT_TYPES.flatMap((type) => {
-    const totals = [...sumHabitByDate(selectEvents(events, type)).values()];
+    const totals = [...sumHabitByDate(selectEvents(events, type))]
+      .filter(([date]) => type === 'vitamin' || date < today)
+      .map(([, total]) => total);
     if (totals.length === 0) {
       return [];
     }
