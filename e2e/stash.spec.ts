@@ -1,4 +1,12 @@
-import { buildBaby, expect, expectAccessible, getLocalTime, getMinutesAgo, test } from './support';
+import {
+  buildBaby,
+  buildEvent,
+  expect,
+  expectAccessible,
+  getLocalTime,
+  getMinutesAgo,
+  test,
+} from './support';
 import { getButton, getToast } from './support/locators';
 import {
   buildContainerChange,
@@ -116,6 +124,34 @@ test('two offline draws of one container are flagged until one bottle is correct
   await getButton(first.page, 'Save').click();
   await expectContainerRows(second.page, [/^40 ml/, /^30 ml/]);
   await expect(second.page.getByRole('alert')).toBeHidden();
+});
+
+test('a session that two offline devices store is in the stash once', async ({
+  createAccount,
+  openDevice,
+}) => {
+  const baby = buildBaby();
+  const events = [buildEvent(baby, 'pump', { start: getMinutesAgo(40), end: getMinutesAgo(20) })];
+  const account = await createAccount({ babies: [baby], events });
+  const [first, second] = [await openDevice(account), await openDevice(account)];
+  await first.goOffline();
+  for (const { page } of [first, second]) {
+    await openPumping(page);
+    await getButton(page, 'Add it').click();
+    await fillFields(page, { Left: '60', Right: '40' });
+    await page.getByRole('checkbox', { name: 'Fridge' }).click();
+    if (page === first.page) {
+      await getButton(page, 'Split over containers').click();
+    }
+    await getButton(page, 'Save').click();
+  }
+  await first.goOnline();
+  await expectContainerRows(first.page, [/^100 ml/]);
+
+  await getButton(first.page, /^100 ml/).click();
+  await getButton(first.page, 'Edit milk').click();
+  await getButton(first.page, 'Delete').click();
+  await expect(second.page.getByText('No milk stored')).toBeVisible();
 });
 
 test('twins share a stash that follows a bottle’s edits; a caregiver of one sees that baby’s part', async ({

@@ -5,6 +5,8 @@ import {
   deleteContainerMilk,
   foldStash,
   MILK_LOCATIONS,
+  type MilkContainer,
+  type MilkEvent,
 } from '@moonwren/core';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -19,6 +21,7 @@ import {
 import { ToggleRow } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { useSaveChanges } from '@hooks/useSaveChanges';
+import { useSession } from '@hooks/useServices';
 import { useUnits } from '@hooks/useUser';
 import { formatQuantity } from '@i18n/formatQuantity';
 import type { RouteProps } from '@navigation/types';
@@ -34,6 +37,7 @@ import { toStashChanges } from './stashChanges';
 export function ContainerFormScreen({ route: { params } }: RouteProps<'MilkContainerForm'>) {
   const { t } = useTranslation('stash');
   const saveChanges = useSaveChanges();
+  const { database } = useSession();
   const now = useNow();
   const units = useUnits();
   const { index } = useStashSnapshot();
@@ -53,10 +57,23 @@ export function ContainerFormScreen({ route: { params } }: RouteProps<'MilkConta
     ? foldStash([result.record.container], result.record.events)
     : [];
 
+  /** The session's other containers keep their limited amounts, or the freed volume would refill them. */
+  function saveRecords(records: (MilkContainer | MilkEvent)[], message: string) {
+    const limitedSiblings = index
+      .listSessionStates(state?.container.sessionId ?? '')
+      .map(({ container }) => container)
+      .filter(
+        ({ id, initialMl }) =>
+          id !== params.containerId &&
+          initialMl !== database.getRecord('milkContainers', id)?.initialMl,
+      );
+    return saveChanges(toStashChanges([...records, ...limitedSiblings]), { message });
+  }
+
   function saveContainer({ container, events }: ContainerRecords) {
     const record =
       state && opened ? applyEditedFields(opened, container, state.container) : container;
-    return saveChanges(toStashChanges([record, ...events]), { message: t('form.saved') });
+    return saveRecords([record, ...events], t('form.saved'));
   }
 
   return (
@@ -67,11 +84,7 @@ export function ContainerFormScreen({ route: { params } }: RouteProps<'MilkConta
       accent="pump"
       form={form}
       onSubmit={saveContainer}
-      onDelete={
-        state &&
-        (() =>
-          saveChanges(toStashChanges([deleteContainerMilk(state)]), { message: t('form.deleted') }))
-      }>
+      onDelete={state && (() => saveRecords([deleteContainerMilk(state)], t('form.deleted')))}>
       <QuantityField
         control={control}
         name="initialMl"

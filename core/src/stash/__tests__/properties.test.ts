@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { deriveRecordId, foldStash, MILK_LOCATIONS, sortMilkEvents, THAW_LOCATIONS } from '../..';
-import { buildCombine, buildContainer, buildMilkEvent, createStore } from './builders';
+import { buildCombine, buildContainer, buildMilkEvent, buildRecord, createStore } from './builders';
 
 const OPTIONS = { seed: 5, numRuns: 300 };
 
@@ -91,6 +91,30 @@ test('any order of arrival and of deletion gives the states of a single fold', (
       );
     }),
     OPTIONS,
+  );
+});
+
+test('a session’s containers never account for more than it yielded, in any order of arrival', () => {
+  fc.assert(
+    fc.property(stashArbitrary, amountArbitrary, (stash, pumpedMl) => {
+      const session = buildRecord({ type: 'pump', amountMl: pumpedMl });
+      const containers = stash.containers.map((container) => ({
+        ...container,
+        sessionId: session.id,
+      }));
+      const records = [session, ...containers, ...stash.events];
+      const listStates = ({ index }) => containers.map(({ id }) => index.getState(id));
+      const states = listStates(createStore(...records));
+      expect(
+        sumBy(states, (state) => state.usedMl + state.discardedMl + state.remainingMl),
+      ).toBeLessThan(pumpedMl + 1);
+      for (const arrivals of [records, [...records].reverse()]) {
+        const store = createStore();
+        arrivals.forEach((record) => store.saveRecords([record]));
+        expect(listStates(store)).toEqual(states);
+      }
+    }),
+    { ...OPTIONS, numRuns: 100 },
   );
 });
 
