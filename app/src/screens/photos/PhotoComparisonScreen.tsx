@@ -16,7 +16,7 @@ import { formatPhotoInterval, formatPhotoTitle } from './formatPhoto';
 import { usePhotoFile } from './hooks/usePhotoFile';
 import { usePhotos } from './hooks/usePhotos';
 
-const CANDIDATE_WIDTH = 84;
+const CANDIDATE_WIDTH = 96;
 
 function ComparisonPane({ label, photo }: { label: string; photo: PhotoEvent }) {
   const now = useNow();
