@@ -5,7 +5,7 @@ import { buildRecord } from './builders';
 import { getButton } from './locators';
 import { getDaysAgo } from './time';
 
-export function buildCycleSettingsChange(): DraftChange {
+function buildCycleSettingsChange(): DraftChange {
   return { collection: 'cycleSettings', record: buildRecord({ avgCycleLen: 28, avgPeriodLen: 5 }) };
 }
 

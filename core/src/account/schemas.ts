@@ -19,7 +19,7 @@ export type Mode = (typeof MODES)[number];
 export const NIGHT_MODES = ['auto', 'on', 'off'] as const;
 export type NightMode = (typeof NIGHT_MODES)[number];
 
-export const EMAIL_MAX_LENGTH = 254;
+const EMAIL_MAX_LENGTH = 254;
 export const FEED_REMINDER_MINUTES_RANGE = { min: 30, max: 720 };
 
 export const emailSchema = z.string().trim().toLowerCase().max(EMAIL_MAX_LENGTH).pipe(z.email());

@@ -8,7 +8,7 @@ import {
 } from './history';
 import { countIntervalDays } from './periodSpans';
 
-export const TYPICAL_CYCLE_DAYS: ValueRange = { min: 21, max: 35 };
+const TYPICAL_CYCLE_DAYS: ValueRange = { min: 21, max: 35 };
 const MAX_TYPICAL_VARIATION_DAYS = 7;
 const MAX_TYPICAL_PERIOD_DAYS = 7;
 

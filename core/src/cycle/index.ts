@@ -12,13 +12,7 @@ export {
   type PeriodDates,
   type PeriodEdit,
 } from './periodEditing';
-export {
-  countIntervalDays,
-  estimatePeriodEnd,
-  mergePeriods,
-  type DateInterval,
-  type PeriodSpan,
-} from './periodSpans';
+export { countIntervalDays, estimatePeriodEnd, type DateInterval } from './periodSpans';
 export * from './prediction';
 export { isRecoveryDate } from './pregnancyOverlap';
 export * from './schemas';
