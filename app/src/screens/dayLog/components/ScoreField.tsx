@@ -3,7 +3,7 @@ import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useField } from '@components/form';
-import { ActionButton, RadioChips, Row, Touchable, Typography } from '@components/ui';
+import { ActionButton, Row, Touchable, Typography } from '@components/ui';
 import { CORNER, SIZE, SPACE } from '@theme/metrics';
 import { usePalette } from '@theme/PaletteContext';
 import { useHasLargeText } from '@theme/WindowWidthContext';
@@ -93,14 +93,13 @@ export function ScoreField({ form, name }: { form: DayLogFormState; name: ScoreN
   const label = t(`score.${name}.label`);
   // With large text the options display numbers, so the header names the level.
   const valueKey = useHasLargeText() ? 'scoreOption' : 'scoreValue';
-  const hasLargeText = useHasLargeText();
   const { value, setValue } = useField<number, DayLogValues, DayLog>({
     control: form.control,
     name,
     label,
   });
   return (
-    <View style={hasLargeText && styles.padded}>
+    <View>
       <Row style={styles.header}>
         <Row fill wrap align="baseline">
           <Typography variant="strong">{label}</Typography>
@@ -124,22 +123,12 @@ export function ScoreField({ form, name }: { form: DayLogFormState; name: ScoreN
         )}
       </Row>
       <ScoreSlider name={name} value={value} onChange={setValue} />
-      {hasLargeText ? (
-        <RadioChips
-          label={label}
-          options={SCORES.map((score) => ({ value: score, label: getScoreLabel(name, score) }))}
-          value={value}
-          onChange={setValue}
-        />
-      ) : (
-        <ScoreOptions name={name} value={value} onChange={setValue} />
-      )}
+      <ScoreOptions name={name} value={value} onChange={setValue} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  padded: { paddingVertical: SPACE.small },
   header: { minHeight: SIZE.target, marginRight: -SPACE.medium },
   // Half an option's width, so that each stop is above the center of its option.
   sliderTrack: { paddingHorizontal: '10%' },
