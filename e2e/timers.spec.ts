@@ -151,6 +151,37 @@ test('Today asks about a timer of over 3 hours that its notification stopped', a
     .toContainEqual(expect.objectContaining({ end: addMilliseconds(start, 20 * MINUTE_MS) }));
 });
 
+test('a feed left paused keeps the feed reminder, and the next side starts a new feed', async ({
+  createAccount,
+  openDevice,
+}) => {
+  const baby = buildBaby();
+  const feed = buildBreastFeed(baby, { start: getMinutesAgo(120) });
+  const account = await createAccount({
+    babies: [baby],
+    events: [{ ...feed, end: undefined }],
+    user: { feedReminderMinutes: 180 },
+  });
+  const { page, listNotifications } = await openDevice(account, {
+    permissions: { notifications: 'granted' },
+  });
+  const listEnds = async () =>
+    (await account.listRecords('babyEvents')).map(({ end }) => end).sort();
+
+  await expect
+    .poll(listNotifications)
+    .toContainEqual(
+      expect.objectContaining({ triggerAt: addMilliseconds(feed.start, 180 * MINUTE_MS) }),
+    );
+  await getButton(page, 'Switch to Right').click();
+  await getButton(getToast(page), 'Undo').click();
+  await expect(getButton(page, /^Feeding now.* Paused/)).toContainText('15:00');
+
+  await getButton(page, 'Switch to Right').click();
+  await expect(getButton(page, /^Feeding now.* Right side/).getByRole('timer')).toHaveText(/^0:/);
+  await expect.poll(listEnds).toEqual([feed.end, undefined]);
+});
+
 test('a running entry opens its timer, which can be discarded and restored', async ({
   createAccount,
   openDevice,

@@ -6,6 +6,7 @@ import { getLastSide, getSideMs, type TimerSegment } from '../timers/durations';
 import { BREAST_SIDES, type BreastSide } from './schemas';
 
 export const BREAST_SIDE_MINUTES_RANGE = { min: 0, max: 300 };
+const MAX_FEED_PAUSE_MS = 60 * MINUTE_MS;
 
 type FeedTimes = Pick<BabyEventOf<'feed_breast'>, 'start' | 'end' | 'side' | 'segments'>;
 
@@ -25,6 +26,11 @@ export function getOppositeSide(side: BreastSide): BreastSide {
 export function suggestNextSide(lastFeed: FeedTimes | undefined): BreastSide | undefined {
   const lastSide = lastFeed && getLastSide(lastFeed);
   return lastSide && getOppositeSide(lastSide);
+}
+
+/** True if `feed` has been paused for so long that resuming it would join two separate feeds. */
+export function isFeedPauseExpired(feed: FeedTimes, now: Instant): boolean {
+  return getElapsedMs(feed.segments?.at(-1)?.end ?? now, now) > MAX_FEED_PAUSE_MS;
 }
 
 export function getBreastFeedTiming(feed: FeedTimes): BreastFeedTiming {

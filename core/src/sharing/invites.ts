@@ -23,7 +23,7 @@ export function extractInviteCode(text: string): string {
 }
 
 /** Upper-cases `input` and removes whitespace and dashes. */
-export function normalizeInviteCode(input: string): string {
+function normalizeInviteCode(input: string): string {
   return input.replace(SEPARATORS, '').toUpperCase();
 }
 

@@ -13,6 +13,7 @@ export default {
     nextSide: '{{side}} · next',
     start: { left: 'Start on the left', right: 'Start on the right' },
     finish: 'Finish feed',
+    startedAfterPause: 'Paused feed saved, new one started',
     idleCaption: 'Tap a side to start',
     together: 'Feed together with {{name}}',
     addTwin: 'Feed {{name}} too',

@@ -3,7 +3,6 @@ import {
   findTwins,
   MINUTE_MS,
   suggestNextSide,
-  toggleTimerSide,
   type Baby,
   type BabyEventOf,
   type BreastSide,
@@ -21,6 +20,7 @@ import { describeTimerState } from '@screens/timers/describeTimer';
 import { useRunningTimer } from '@screens/timers/hooks/useRunningTimer';
 import { useTimerActions } from '@screens/timers/hooks/useTimerActions';
 import { useLastEvent } from '../hooks/useLastEvent';
+import { useToggleFeedSide } from '../hooks/useToggleFeedSide';
 
 const FULL_RING_MS = 30 * MINUTE_MS;
 
@@ -57,12 +57,11 @@ export function BreastTimer({ baby, header }: { baby: Baby; header: ReactNode })
   const feed = useRunningTimer(baby.id, 'feed_breast');
   const suggestedSide = suggestNextSide(useLastEvent(baby.id, ['feed_breast']));
   const firstSide = suggestedSide ?? 'left';
-  const { updateTimer } = useTimerActions();
+  const toggleFeedSide = useToggleFeedSide();
   const startFeed = useStartFeed(baby.id);
   useScreenAwake(useIsFocused() && feed !== undefined);
 
-  const pressSide = (side: BreastSide) =>
-    feed ? updateTimer(feed, (timer, now) => toggleTimerSide(timer, side, now)) : startFeed(side);
+  const pressSide = (side: BreastSide) => (feed ? toggleFeedSide(feed, side) : startFeed(side));
 
   return (
     <TimerScreen

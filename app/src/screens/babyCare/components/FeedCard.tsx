@@ -2,7 +2,6 @@ import {
   BREAST_SIDES,
   getOppositeSide,
   suggestNextSide,
-  toggleTimerSide,
   type Baby,
   type BreastSide,
   type TimerFields,
@@ -21,6 +20,7 @@ import { useTimerActions } from '@screens/timers/hooks/useTimerActions';
 import { useFeedStatus } from '../hooks/useFeedStatus';
 import { useIdleTwins } from '../hooks/useIdleTwins';
 import { useLastEvent } from '../hooks/useLastEvent';
+import { useToggleFeedSide } from '../hooks/useToggleFeedSide';
 import { CareCard } from './CareCard';
 
 export function FeedCard({ baby }: { baby: Baby }) {
@@ -31,7 +31,8 @@ export function FeedCard({ baby }: { baby: Baby }) {
   const status = useFeedStatus(babyId, runningFeed);
   const suggestedSide = suggestNextSide(useLastEvent(babyId, ['feed_breast']));
   const twins = useIdleTwins(baby, 'feed_breast');
-  const { startTimers, updateTimer, requestStop } = useTimerActions();
+  const { startTimers, requestStop } = useTimerActions();
+  const toggleFeedSide = useToggleFeedSide();
 
   /** `twin` starts at the same time, on the other side. */
   async function startFeed(side: BreastSide, twin?: Baby) {
@@ -52,7 +53,7 @@ export function FeedCard({ baby }: { baby: Baby }) {
         label,
         'aria-label': t(`timers:sideAction.${action}`, { side: label }),
         icon: action === 'pause' ? Pause : Play,
-        onPress: () => updateTimer(runningFeed, (feed, now) => toggleTimerSide(feed, side, now)),
+        onPress: () => toggleFeedSide(runningFeed, side),
       };
     }
     const onPress = () => startFeed(side);

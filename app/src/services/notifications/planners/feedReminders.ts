@@ -1,4 +1,4 @@
-import { addMilliseconds, MINUTE_MS } from '@moonwren/core';
+import { addMilliseconds, isTimerPaused, MINUTE_MS } from '@moonwren/core';
 import { formatClockTime } from '@i18n/formatTime';
 import { i18n } from '@i18n/i18n';
 import { createRouteData } from '@navigation/notificationRoute';
@@ -19,7 +19,8 @@ export const planFeedReminders: NotificationPlanner = (session) => {
     const query = { babyIds, types: ['feed_breast', 'feed_bottle'], limit: 1 };
     const [lastFeed] = database.queryRecords('babyEvents', query);
     const [runningFeed] = database.queryRecords('babyEvents', { ...query, running: true });
-    if (lastFeed === undefined || runningFeed !== undefined) {
+    // A feed that was left paused must not silence the reminder for the next one.
+    if (lastFeed === undefined || (runningFeed !== undefined && !isTimerPaused(runningFeed))) {
       return [];
     }
     // The app does not pull in the background, so another member may have logged a later feed.
