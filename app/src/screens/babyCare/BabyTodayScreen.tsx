@@ -7,6 +7,7 @@ import { ActionButton, Panel, Row, Screen } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
 import { RequireBaby } from '@screens/babies/RequireBaby';
 import { DueMedicines } from '@screens/medications/DueMedicines';
+import { MaternalWarnings } from '@screens/pregnancy/MaternalWarnings';
 import { PostpartumCard } from '@screens/pregnancy/PostpartumCard';
 import { PumpingTodayCard } from '@screens/pumping/PumpingTodayCard';
 import { SharingNotices } from '@screens/sharing/SharingNotices';
@@ -24,6 +25,7 @@ function BabyToday({ baby }: { baby: Baby }) {
   const today = useCurrentDate();
   return (
     <Screen kind="tab" header={<TodayHeader baby={baby} />}>
+      <MaternalWarnings />
       <SharingNotices />
       <DueMedicines>
         <FeedCard baby={baby} />

@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native';
 import { ActionButton, Panel, Row } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
 import { useRecords } from '@hooks/useRecords';
-import { BloodPressureWarning } from '@screens/wellness/components/WellnessWarnings';
 
 /** The user's warning signs and blood pressure log, for a year after she gave birth. */
 export function PostpartumCard() {
@@ -22,7 +21,6 @@ export function PostpartumCard() {
   const pregnancyId = (findActivePregnancy(pregnancies) ?? bornPregnancy).id;
   return (
     <Panel title={t('postpartum.title')}>
-      <BloodPressureWarning pregnancyId={pregnancyId} />
       <Row wrap>
         <ActionButton
           emphasis="neutral"
