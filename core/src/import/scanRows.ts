@@ -1,15 +1,31 @@
 import { visitInSteps, type Steps } from '../export/steps';
+import { DAY_MS } from '../time';
 import type { CsvRow } from './csvRows';
 import { TrackerFileError } from './errors';
 import { toKeyword } from './Header';
 import type { Layout } from './sources/layout';
-import { detectDateOrder } from './timestamps';
+import { detectDateOrder, parseTimestamp } from './timestamps';
 import { TrackerRow, type FileContext } from './TrackerRow';
 import { DATE_ORDERS, type DateOrder } from './types';
 
 interface FileFacts {
   provenDateOrder?: DateOrder;
   childNames: string[];
+}
+
+/** Covers any time of day in any zone. Swapping day and month moves a date by weeks. */
+const EPOCH_TOLERANCE_MS = 2 * DAY_MS;
+
+/** Like `detectDateOrder`, but resolves an ambiguous date by its distance from `epochMs`. */
+function resolveDateOrder(text: string, epochMs: number | undefined) {
+  const detectedOrder = detectDateOrder(text);
+  if (detectedOrder !== 'ambiguous' || epochMs === undefined) {
+    return detectedOrder;
+  }
+  const matchesEpoch = (dateOrder: DateOrder) =>
+    Math.abs(Date.parse(parseTimestamp(text, dateOrder)?.date ?? '') - epochMs) <
+    EPOCH_TOLERANCE_MS;
+  return DATE_ORDERS.find(matchesEpoch) ?? detectedOrder;
 }
 
 /** Collects what only the whole file shows. Throws if its dates contradict each other. */
@@ -26,7 +42,7 @@ export function* scanRows(
     const row = new TrackerRow(file, cells);
     const startText = row.getText(layout.timeColumn);
     for (const text of [startText, layout.endColumn ? row.getText(layout.endColumn) : '']) {
-      const dateOrder = detectDateOrder(text);
+      const dateOrder = resolveDateOrder(text, layout.readApproximateStartMs?.(row));
       if (dateOrder !== undefined) {
         examples[dateOrder] ??= text;
         hasOnlySourceFormat &&= layout.monthFirstPattern?.test(text) === true;

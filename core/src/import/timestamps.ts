@@ -7,8 +7,9 @@ const MONTHS_PER_YEAR = 12;
 const HOURS_PER_HALF_DAY = 12;
 const MAX_TIMESTAMP_LENGTH = 60;
 
+/** Excel's non-Unicode CSV has "?" for the narrow space before "am". */
 const TIME_SUFFIX =
-  /(?:,? +(?:at )?|T)(\d{1,2})[:.](\d\d)(?:[:.](\d\d)(?:[.,](\d+))?)? ?(?:([ap])\.? ?m\.?)? ?(Z|[+-]\d\d:?\d\d)?$/i;
+  /(?:,? +(?:at )?|T)(\d{1,2})[:.](\d\d)(?:[:.](\d\d)(?:[.,](\d+))?)? ?(?:\??([ap])\.? ?m\.?)? ?(Z|[+-]\d\d:?\d\d)?$/i;
 const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const YEAR_LAST_DATE = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d\d)$/;
 const MONTH_NAME_FORMATS = ['D MMM YYYY', 'D MMMM YYYY', 'D MMM YY', 'MMM D YYYY', 'MMMM D YYYY'];
@@ -57,15 +58,20 @@ function toIsoDate(text: string, dateOrder: DateOrder | undefined): string {
   return moment.utc(words, MONTH_NAME_FORMATS, true).format('YYYY-MM-DD');
 }
 
+/** `meridiem` is the initial of AM or PM, and absent on a 24-hour clock. */
+export function toHourOfDay(hour: number, meridiem: string | undefined): number {
+  if (meridiem === undefined) {
+    return hour;
+  }
+  return (hour % HOURS_PER_HALF_DAY) + (/p/i.test(meridiem) ? HOURS_PER_HALF_DAY : 0);
+}
+
 function toIsoTime(timeMatch: RegExpExecArray): string | undefined {
   const [, hourText, minute, second = '00', fraction = '', meridiem] = timeMatch;
-  let hour = Number(hourText);
-  if (meridiem !== undefined) {
-    if (hour > HOURS_PER_HALF_DAY) {
-      return undefined;
-    }
-    hour = (hour % HOURS_PER_HALF_DAY) + (/p/i.test(meridiem) ? HOURS_PER_HALF_DAY : 0);
+  if (meridiem !== undefined && Number(hourText) > HOURS_PER_HALF_DAY) {
+    return undefined;
   }
+  const hour = toHourOfDay(Number(hourText), meridiem);
   return `${padNumber(hour)}:${minute}:${second}.${fraction.padEnd(3, '0').slice(0, 3)}`;
 }
 

@@ -154,9 +154,57 @@ test.each([
     `${HUCKLEBERRY_HEADER},Remarks,Logged By\nDiaper,2026-03-02 07:00,,,,,Pee,Leak,Added later,Mom`,
     [{ note: 'Leak\nLogged by: Mom\nRemarks: Added later' }],
   ],
+  [
+    `${HUCKLEBERRY_HEADER}\nFeed,2026-03-02 07:00,2026-03-02 07:10,00:10,Null r,Breast,Null l,`,
+    [expect.not.objectContaining({ side: expect.anything() })],
+  ],
+  [
+    `${HUCKLEBERRY_HEADER}\nMeds,2026-03-02 07:00,,,1.2499999999999998ml,Tylenol,,`,
+    [{ dose: '1.25ml' }],
+  ],
+  [
+    `${HUCKLEBERRY_HEADER}\nPump,2026-03-02 07:00,,12:20:00 AM,90ml,,,`,
+    [{ end: toMarchInstant('02 07:20') }],
+  ],
+  [
+    `${NARA_HEADER},[Combo Feed] Volume,[Combo Feed] Volume Unit\nCombo Feed,a,1772438400000,40,ML`,
+    [{ type: 'feed_bottle' }],
+  ],
+  [
+    `${NARA_HEADER},Start Date/time,[Diaper] Type\nDiaper,a,"1,77244E+12",02.03.2026 08:00,Wet`,
+    [{ start: toMarchInstant('02 08:00') }],
+  ],
+  [
+    `${NARA_HEADER},Start Date/time,[Diaper] Type\nDiaper,a,1772438400000,3/2/2026 8:00,Wet`,
+    [{ start: toMarchInstant('02 08:00') }],
+  ],
+  ['Baby,Time,Status\nA,13/3/26 3:38?pm,Wet', [{ start: toMarchInstant('13 15:38') }]],
 ])('maps %j', (text, events) => {
   const csv = parseTrackerCsv(text, { units: 'metric', fileName: 'A_formula.csv' });
   expect(csv).toMatchObject({ events, skippedRows: [] });
+});
+
+test.each([
+  ['2,50', { doses: ['2.5 ml'], reasons: [] }],
+  ['0,625', { doses: ['0.625 ml'], reasons: [] }],
+  ['', { doses: [undefined], reasons: [] }],
+  ['02. Mai', { doses: [], reasons: [[2, 'invalid_value']] }],
+  ['Jan 25', { doses: [], reasons: [[2, 'invalid_value']] }],
+  ['625', { doses: [], reasons: [[2, 'out_of_range']] }],
+])('a dose of %j ml gives %j', (amount, expected) => {
+  for (const text of [
+    `Baby;Time;Medication name;Amount;;Note\nA;13/3/26 8:00;Iron;${amount};ml`,
+    `child_id;name;dosage;dosage_unit;time\n1;Iron;${amount};ml;2026-03-02 07:00:00`,
+  ]) {
+    const csv = parseTrackerCsv(text);
+    const doses = csv.events.map(({ dose }) => dose);
+    expect({ doses, reasons: listReasons(csv) }).toEqual(expected);
+  }
+});
+
+test('skips a sleep of "1,330" minutes that a spreadsheet saved as "1,33"', () => {
+  const csv = parseTrackerCsv('Baby;Time;Duration (min)\nA;13/3/26 8:00;1,33');
+  expect(listReasons(csv)).toEqual([[2, 'invalid_value']]);
 });
 
 test('a sleep that ends in a repeated hour keeps its stated duration', () => {

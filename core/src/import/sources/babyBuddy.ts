@@ -4,11 +4,11 @@ import { readMeasure, requireMeasure } from '../numberCells';
 import { readDateAsInstant, readInstant, readInterval } from '../timeCells';
 import type { TrackerRow } from '../TrackerRow';
 import type { ImportedEvent } from '../types';
+import { readDose } from './doses';
 import {
   buildInterval,
   buildSidedTimes,
   buildSleep,
-  formatAmount,
   readGrowthFields,
   readMilkType,
   readStoolColor,
@@ -118,7 +118,7 @@ export const babyBuddyLayouts: Layout[] = [
       type: 'medication',
       start: readInstant(row, 'time'),
       medName: row.requireText('name'),
-      dose: formatAmount(row.getText('dosage'), row.getText('dosage_unit')),
+      dose: readDose(row, 'dosage', 'dosage_unit'),
     };
   }),
   defineLayout(['start', 'end', 'amount'], (row) => ({

@@ -101,9 +101,3 @@ export function readPumpVolumes(row: TrackerRow, left: string, right: string, to
   }
   return { amountMl };
 }
-
-/** Joins an amount and its unit as text. A spreadsheet may have rewritten a plain amount's digits. */
-export function formatAmount(amount: string, unit: string): string | undefined {
-  const isPlainNumber = /^\d+(\.\d{1,2}|,\d{1,2})?$/.test(amount);
-  return `${isPlainNumber ? Number(amount.replace(',', '.')) : amount} ${unit}`.trim() || undefined;
-}

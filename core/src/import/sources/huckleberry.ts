@@ -1,8 +1,10 @@
 import { getElapsedMs, HOUR_MS, MINUTE_MS } from '../../time';
 import { readMeasure, requireMeasure } from '../numberCells';
 import { readInstant, readInterval } from '../timeCells';
+import { toHourOfDay } from '../timestamps';
 import type { TrackerRow } from '../TrackerRow';
 import type { ImportedEvent } from '../types';
+import { removeFloatError } from './doses';
 import {
   buildInterval,
   buildSidedTimes,
@@ -19,15 +21,17 @@ const START_CONDITION = 'Start Condition';
 const LOCATION = 'Start Location';
 const END_CONDITION = 'End Condition';
 
-/** Hours and minutes. A side's ends in its initial, and a spreadsheet may append seconds. */
-const DURATION = /^(\d{1,3}):([0-5]\d)(?::00)? ?[LR]?$/i;
+/** Hours and minutes. A side's ends in its initial, and a spreadsheet may write "12:20:00 AM". */
+const DURATION = /^(\d{1,3}):([0-5]\d)(?::00)?\s?(?:[LR]|([AP])M)?$/i;
 
 function parseDurationMs(text: string): number | undefined {
   if (/^(null\s[lr])?$/i.test(text)) {
     return 0;
   }
-  const match = DURATION.exec(text);
-  return match ? Number(match[1]) * HOUR_MS + Number(match[2]) * MINUTE_MS : undefined;
+  const [, hours, minutes, meridiem] = DURATION.exec(text) ?? [];
+  return hours === undefined
+    ? undefined
+    : toHourOfDay(Number(hours), meridiem) * HOUR_MS + Number(minutes) * MINUTE_MS;
 }
 
 function readDurationMs(row: TrackerRow, name: string): number {
@@ -58,7 +62,9 @@ function readBreastFeed(row: TrackerRow): ImportedEvent {
     row,
     END_CONDITION,
   );
-  const times = buildSidedTimes({ start, sideMs, side: 'left' }, getElapsedMs(start, end));
+  // The file does not state the order of the sides, so they follow the order of its columns.
+  const side = sideMs.left > 0 ? 'left' : undefined;
+  const times = buildSidedTimes({ start, sideMs, side }, getElapsedMs(start, end));
   return { type: 'feed_breast', ...times };
 }
 
@@ -102,7 +108,7 @@ function readMedication(row: TrackerRow): ImportedEvent {
     type: 'medication',
     start: readInstant(row, 'Start'),
     medName: row.requireText(LOCATION),
-    dose: row.getText(START_CONDITION) || undefined,
+    dose: removeFloatError(row.getText(START_CONDITION)) || undefined,
   };
 }
 

@@ -14,6 +14,8 @@ export interface Layout {
   monthFirstPattern?: RegExp;
   /** Bookkeeping, and values that other columns repeat. */
   redundantColumns?: readonly string[];
+  /** An epoch time that can prove the order of day and month, even after it was rounded. */
+  readApproximateStartMs?(row: TrackerRow): number;
   readChildName?(row: TrackerRow): string;
   readNote?(row: TrackerRow): string;
   readRecordId?(row: TrackerRow): string | undefined;

@@ -4,11 +4,11 @@ import { readDurationMs, readMeasure, requireMeasure } from '../numberCells';
 import { readInstant } from '../timeCells';
 import type { TrackerRow } from '../TrackerRow';
 import type { ImportedEvent } from '../types';
+import { formatAmount } from './doses';
 import {
   buildInterval,
   buildSidedTimes,
   buildSleep,
-  formatAmount,
   readDiaperKind,
   readGrowthFields,
   readMilkType,
@@ -32,7 +32,7 @@ function readTime(row: TrackerRow, name: string): Instant {
   return INTACT_EPOCH.test(epoch) ? toInstant(Number(epoch)) : readInstant(row, name, 'Time Zone');
 }
 
-const readBreastFeed: Reader = (row, start, group) => {
+function readBreastFeed(row: TrackerRow, start: Instant, group: string) {
   const sideMs = {
     left: readDurationMs(row, `${group} Left Duration`),
     right: readDurationMs(row, `${group} Right Duration`),
@@ -41,8 +41,8 @@ const readBreastFeed: Reader = (row, start, group) => {
   const lastSide = row.readChoice(`${group} End Side`, SIDES, 'Last side');
   const hasBothSides = sideMs.left > 0 && sideMs.right > 0;
   const side = lastSide ?? (firstSide && hasBothSides ? getOppositeSide(firstSide) : firstSide);
-  return [{ type: 'feed_breast', ...buildSidedTimes({ start, sideMs, side }) }];
-};
+  return { type: 'feed_breast' as const, ...buildSidedTimes({ start, sideMs, side }) };
+}
 
 const readBottle: Reader = (row, start, group) => {
   const parts = (['Breast Milk', 'Formula'] as const).flatMap((milk) => {
@@ -73,8 +73,9 @@ const readComboFeed: Reader = (row, start, group) => {
   const hasBottle = ['Volume', 'Breast Milk Volume', 'Formula Volume'].some(
     (field) => readMeasure(row, `${bottleGroup} ${field}`, 'bottle') !== undefined,
   );
+  const feed = readBreastFeed(row, start, hasOwnColumns ? group : '[Breastfeed]');
   return [
-    ...readBreastFeed(row, start, hasOwnColumns ? group : '[Breastfeed]'),
+    ...(feed.side !== undefined || !hasBottle ? [feed] : []),
     ...(hasBottle ? readBottle(row, start, bottleGroup) : []),
   ];
 };
@@ -103,7 +104,7 @@ const readMedical: Reader = (row, start, group) => {
 };
 
 const READERS: Record<string, Reader> = {
-  breastfeed: readBreastFeed,
+  breastfeed: (row, start, group) => [readBreastFeed(row, start, group)],
   bottlefeed: readBottle,
   combofeed: readComboFeed,
   sleep: (row, start, group) => [buildSleep(readTimes(row, start, group))],
@@ -138,6 +139,7 @@ export const naraLayout: Layout = {
   requiredColumns: ['Type', 'Start Date/time (Epoch)', '_activityKey'],
   timeColumn: 'Start Date/time',
   redundantColumns: ['Time Zone', '_activityKey', '_familyKey', '_profileKey'],
+  readApproximateStartMs: (row) => Number(row.getText('Start Date/time (Epoch)').replace(',', '.')),
   readChildName: (row) => row.getText('Profile Name'),
   readNote: (row) => row.getText('Note'),
   readEvents(row) {

@@ -5,11 +5,11 @@ import { readDurationMs, requireMeasure } from '../numberCells';
 import { readInstant } from '../timeCells';
 import type { TrackerRow } from '../TrackerRow';
 import type { ImportedEvent } from '../types';
+import { readDose } from './doses';
 import {
   buildInterval,
   buildSidedTimes,
   buildSleep,
-  formatAmount,
   readDiaperKind,
   readPumpVolumes,
   SIDE_CHOICES,
@@ -17,6 +17,8 @@ import {
 import type { Layout } from './layout';
 
 const UNNAMED_COLUMN = '';
+/** A German spreadsheet saves "1,330" minutes as "1,33". The source writes no fractions. */
+const TRUNCATED_THOUSANDS = /^1,\d?[1-9]$/;
 
 function defineLayout(columns: readonly string[], readEvents: Layout['readEvents']): Layout {
   return {
@@ -69,6 +71,18 @@ function readBottle(row: TrackerRow): ImportedEvent {
   };
 }
 
+function readSleep(row: TrackerRow): ImportedEvent {
+  // The files of other timed activities have the same columns, and one that names the activity.
+  const activity = row.file.header.columns.find(({ key }) => key.includes('activity'));
+  if (activity) {
+    row.rejectCell('unsupported_type', activity.title);
+  }
+  if (TRUNCATED_THOUSANDS.test(row.getText('Duration'))) {
+    row.rejectCell('invalid_value', 'Duration');
+  }
+  return buildSleep(buildInterval(readInstant(row, 'Time'), readDurationMs(row, 'Duration')));
+}
+
 export const nighpLayouts: Layout[] = [
   defineLayout(['Left amount', 'Right amount', 'Total amount'], readPump),
   defineLayout(['Baby', 'Left duration', 'Right duration'], (row) => {
@@ -79,7 +93,7 @@ export const nighpLayouts: Layout[] = [
     type: 'medication',
     start: readInstant(row, 'Time'),
     medName: row.requireText('Medication name'),
-    dose: formatAmount(row.getText('Amount'), row.getText(UNNAMED_COLUMN)),
+    dose: readDose(row, 'Amount', UNNAMED_COLUMN),
   })),
   defineLayout(['Baby', 'Status'], (row) => ({
     type: 'diaper',
@@ -88,11 +102,5 @@ export const nighpLayouts: Layout[] = [
   })),
   // Without a volume unit, an Amount column could belong to solids or supplements.
   ...['ml', 'oz', 'fl oz'].map((unit) => defineLayout(['Baby', `Amount (${unit})`], readBottle)),
-  defineLayout(['Baby', 'Duration'], (row) => {
-    // The files of other timed activities have the same columns, and one that names the activity.
-    const activity = row.file.header.columns.find(({ key }) => key.includes('activity'));
-    return activity
-      ? row.rejectCell('unsupported_type', activity.title)
-      : buildSleep(buildInterval(readInstant(row, 'Time'), readDurationMs(row, 'Duration')));
-  }),
+  defineLayout(['Baby', 'Duration'], readSleep),
 ];
