@@ -6,6 +6,7 @@ import { isRunningTimer } from '../sync/timerRules';
 import { toLocalDate, type Instant } from '../time';
 import type { UnitSystem } from '../units';
 import { getBabyEventCells } from './babyEventCells';
+import { summarizeBabyCells } from './babySummary';
 import { formatGestationDays, formatKeyword, getTimeCells } from './cells';
 import { BABY_COLUMNS, type BabyCells } from './columns';
 import { createInstantFilter, overlapsDates, type ExportRange } from './range';
@@ -60,15 +61,19 @@ export function writeBabyCsv(input: BabyExport): Steps<ExportedCsv> {
     getRecordCells: () => BabyCells,
   ) => ({
     sortKey: start,
-    getCells: (): BabyCells => ({
-      id,
-      author: getAuthorName(authorId),
-      baby: baby.name,
-      birthDate: baby.birthDate,
-      sex: formatKeyword(baby.sex),
-      gestation: baby.gestationDays && formatGestationDays(baby.gestationDays),
-      ...getRecordCells(),
-    }),
+    getCells: (): BabyCells => {
+      const recordCells = getRecordCells();
+      return {
+        id,
+        author: getAuthorName(authorId),
+        baby: baby.name,
+        birthDate: baby.birthDate,
+        sex: formatKeyword(baby.sex),
+        gestation: baby.gestationDays && formatGestationDays(baby.gestationDays),
+        summary: summarizeBabyCells(recordCells, input.units),
+        ...recordCells,
+      };
+    },
   });
 
   const rows = [

@@ -10,6 +10,9 @@ export const LEADING_COLUMNS = {
 export const BABY_COLUMNS = {
   baby: { header: 'Baby', isAlwaysWritten: true },
   ...LEADING_COLUMNS,
+  summary: { header: 'Summary' },
+  note: { header: 'Note', isAlwaysWritten: true },
+  author: { header: 'Logged by' },
   duration: { header: 'Duration (min)' },
   leftDuration: { header: 'Left (min)' },
   rightDuration: { header: 'Right (min)' },
@@ -28,8 +31,6 @@ export const BABY_COLUMNS = {
   medicine: { header: 'Medicine' },
   dose: { header: 'Dose' },
   photoCategory: { header: 'Photo of' },
-  note: { header: 'Note', isAlwaysWritten: true },
-  author: { header: 'Logged by' },
   pumpedTotal: { header: 'Pumped total', quantity: 'volume' },
   pumpedLeft: { header: 'Pumped left', quantity: 'volume' },
   pumpedRight: { header: 'Pumped right', quantity: 'volume' },

@@ -22,6 +22,7 @@ function getPeriodCells({ period, length, status }: Cycle): Cells<typeof CYCLE_C
     entry: 'Period',
     ...(!period.isOpen && { periodEnd: period.end, periodLength: countIntervalDays(period) }),
     ...(status === 'complete' && { cycleLength: length }),
+    ...(status === 'gap' && { note: `No other period was logged for ${length} days` }),
   };
 }
 

@@ -1,6 +1,6 @@
 import { getGestation, getPregnancySpan } from '../pregnancy/gestation';
 import type { Pregnancy } from '../pregnancy/schemas';
-import { toLocalInstant, type CalendarDate, type Instant } from '../time';
+import { getElapsedMs, SECOND_MS, toLocalInstant, type CalendarDate, type Instant } from '../time';
 import type { UnitSystem } from '../units';
 import { toGlucoseDisplayValue } from '../wellness/glucose';
 import type { GlucoseTiming, GlucoseUnit, PregnancyEvent } from '../wellness/schemas';
@@ -14,13 +14,14 @@ import { writeCsv, type Cells, type ExportColumn, type ExportedCsv } from './tab
 const PREGNANCY_COLUMNS = {
   ...LEADING_COLUMNS,
   gestation: { header: 'Gestation' },
-  weight: { header: 'Weight', quantity: 'weight' },
+  weight: { header: 'Weight', quantity: 'weight', isRounded: true },
   systolic: { header: 'Systolic (mmHg)' },
   diastolic: { header: 'Diastolic (mmHg)' },
   mmolL: { header: 'Glucose (mmol/L)' },
   mgDl: { header: 'Glucose (mg/dL)' },
   timing: { header: 'Glucose timing' },
   duration: { header: 'Duration (min)' },
+  contractionSeconds: { header: 'Contraction length (seconds)' },
   kickCount: { header: 'Movements' },
   hasMovementChanged: { header: 'Movement changed' },
   ...DAY_LOG_COLUMNS,
@@ -32,8 +33,8 @@ const PREGNANCY_COLUMNS = {
   status: { header: 'Status' },
   endDate: { header: 'End date' },
   fetusCount: { header: 'Number of babies' },
-  prePregnancyWeight: { header: 'Pre-pregnancy weight', quantity: 'weight' },
-  height: { header: 'Height', quantity: 'length' },
+  prePregnancyWeight: { header: 'Pre-pregnancy weight', quantity: 'weight', isRounded: true },
+  height: { header: 'Height', quantity: 'length', isRounded: true },
   needsReview: { header: 'End not confirmed' },
   start: { header: 'Start' },
   end: { header: 'End' },
@@ -91,7 +92,11 @@ function getTypeCells(event: PregnancyEvent, glucoseUnit: GlucoseUnit): Pregnanc
         needsReview: event.needsReview,
       };
     case 'contraction':
-      return { needsReview: event.needsReview };
+      return {
+        contractionSeconds:
+          event.end && Math.round(getElapsedMs(event.start, event.end) / SECOND_MS),
+        needsReview: event.needsReview,
+      };
     case 'question':
       return { question: event.text, isAnswered: event.isAnswered };
   }

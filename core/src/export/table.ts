@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit';
 import Papa from 'papaparse';
-import { getUnit, type Quantity, type Unit, type UnitSystem } from '../units';
+import { getUnit, toDisplayValue, type Quantity, type Unit, type UnitSystem } from '../units';
 import { EVALUATED_TEXT, toExportedValue } from './cells';
 import { runPhase, visitInSteps, type Steps } from './steps';
 
@@ -10,7 +10,7 @@ const LINE_END = '\r\n';
 const ROWS_PER_CHUNK = 200;
 const PHASE_COUNT = 2;
 
-const UNIT_LABELS: Record<Unit, string> = {
+export const UNIT_LABELS: Record<Unit, string> = {
   ml: 'ml',
   flOz: 'fl oz',
   kg: 'kg',
@@ -25,6 +25,8 @@ export interface ExportColumn {
   header: string;
   /** The cells hold metric values, which are written in the user's unit. */
   quantity?: Quantity;
+  /** The quantity has its display precision, because no import needs the further digits. */
+  isRounded?: boolean;
   /** Any other column is omitted if all its cells are empty. */
   isAlwaysWritten?: boolean;
 }
@@ -47,13 +49,12 @@ function formatHeader({ header, quantity }: ExportColumn, units: UnitSystem): st
   return quantity ? `${header} (${UNIT_LABELS[getUnit(quantity, units)]})` : header;
 }
 
-function formatCell(cell: Cell, { quantity }: ExportColumn, units: UnitSystem): Cell {
+function formatCell(cell: Cell, { quantity, isRounded }: ExportColumn, units: UnitSystem): Cell {
   if (typeof cell === 'boolean') {
     return cell ? 'Yes' : 'No';
   }
-  return quantity && typeof cell === 'number'
-    ? toExportedValue(cell, getUnit(quantity, units))
-    : cell;
+  const convertValue = isRounded ? toDisplayValue : toExportedValue;
+  return quantity && typeof cell === 'number' ? convertValue(cell, getUnit(quantity, units)) : cell;
 }
 
 function formatLines(lines: Cell[][]): string {

@@ -1,4 +1,5 @@
 import { parseTrackerCsv } from '../../import';
+import { addMilliseconds } from '../../time';
 import { convertToMetric } from '../../units';
 import {
   buildEvent,
@@ -56,6 +57,24 @@ describe('baby export', () => {
     expect(readRows(exportBaby({ babyEvents }, { units: 'imperial' }))).toMatchObject([
       { 'Bottle amount (fl oz)': '4.5' },
       { 'Temperature (°F)': '100.4' },
+    ]);
+  });
+
+  test('summarizes each row in the fifth column, rounded for reading', () => {
+    const babyEvents = [
+      { type: 'growth', weightKg: convertToMetric(7 + 11 / 16, 'lb'), headCm: 35 },
+      { type: 'feed_bottle', amountMl: 40, milkType: 'formula' },
+      { type: 'temperature', tempC: 37.3, method: 'rectal', symptoms: ['runnyNose'] },
+      { type: 'medication', medName: '=Iron', dose: '6 drops' },
+      { type: 'sleep', end: '2026-03-02T09:59:45.000Z' },
+    ].map((fields) => buildEvent({ ...fields, start: '2026-03-02T08:00:00.000Z' }));
+    const rows = readRows(exportBaby({ babyEvents }, { units: 'imperial' }));
+    expect(rows.map((row) => Object.values(row)[4])).toEqual([
+      'Weight 7 lb 11 oz, Head 13.78 in',
+      '1.35 fl oz, Formula',
+      '99.1 °F, Rectal, Runny nose',
+      "'=Iron, 6 drops",
+      '2 h 0 min',
     ]);
   });
 
@@ -143,6 +162,25 @@ test('the cycle export counts a period from two devices once and leaves an open 
       Symptoms: 'cramps (strong); __proto__',
     },
     { Date: '2026-03-31', 'Period end': '', 'Cycle length (days)': '' },
+  ]);
+});
+
+test('the cycle export explains why a long gap has no cycle length', () => {
+  const periods = ['2025-01-01', '2025-05-01'].map((start) => buildRecord({ start }));
+  const [, firstPeriod] = readRows(exportCycle({ ...SAMPLES, periods }));
+  expect(firstPeriod.Note).toBe('No other period was logged for 120 days');
+});
+
+test('the pregnancy export rounds a converted weight and times a contraction in seconds', () => {
+  const [event] = SAMPLES.pregnancyEvents;
+  const pregnancyEvents = [
+    { ...event, type: 'weight', weightKg: 63.8 },
+    { ...event, type: 'contraction', end: addMilliseconds(event.start, 42_300) },
+  ];
+  const records = { ...SAMPLES, dayLogs: [], pregnancyEvents };
+  expect(readRows(exportPregnancy(records, { units: 'imperial' })).slice(1)).toMatchObject([
+    { 'Weight (lb)': '140.7' },
+    { 'Contraction length (seconds)': '42' },
   ]);
 });
 

@@ -145,6 +145,7 @@ export const moonwrenLayout: Layout = {
     [
       'date',
       'time',
+      'summary',
       'duration',
       'leftDuration',
       'rightDuration',
