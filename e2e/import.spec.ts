@@ -1,5 +1,5 @@
 import { MAX_IMPORT_BYTES } from '@moonwren/core';
-import { range } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 import {
   buildBaby,
   buildBottle,
@@ -121,7 +121,7 @@ test('overlapping imports on two offline devices merge, and either can undo and 
   await expect.poll(listEvents).toHaveLength(5);
 });
 
-test('asks for the child, the units and the date order', async ({ createAccount, openDevice }) => {
+test('asks for the child, each unit and the date order', async ({ createAccount, openDevice }) => {
   const account = await createAccount({ babies: [buildBaby({ birthDate: '2025-01-01' })] });
   const device = await openDevice(account);
   const { page } = device;
@@ -131,17 +131,21 @@ test('asks for the child, the units and the date order', async ({ createAccount,
     'height.csv': `id,child_id,child_first_name,child_last_name,height,date,notes,tags
 1,1,Adeline,,25,02/03/2025,,
 2,2,Bea,,26,02/03/2025,,`,
+    'weight.csv': 'child_id,child_first_name,weight,date\n1,Adeline,6.5,2025-04-20',
   });
-  for (const name of ['Adeline', 'Mar 2, 2025', 'oz, lb, in, °F']) {
+  for (const name of ['Adeline', 'Mar 2, 2025', 'Inches', 'Kilograms']) {
     await expect(getButton(page, 'Answer to continue')).toBeDisabled();
     await page.getByRole('radio', { name }).click();
   }
   await expect(page.getByText('It belongs to Bea.')).toBeAttached();
-  await getButton(page, 'Import 1 entry').click();
+  await getButton(page, 'Import 2 entries').click();
 
   await expect
-    .poll(() => account.listRecords('babyEvents'))
-    .toMatchObject([{ heightCm: 63.5, start: expect.stringMatching(/^2025-03/) }]);
+    .poll(async () => sortBy(await account.listRecords('babyEvents'), ['start']))
+    .toMatchObject([
+      { heightCm: 63.5, start: expect.stringMatching(/^2025-03/) },
+      { weightKg: 6.5 },
+    ]);
 });
 
 test('asks for the child again after the baby changes', async ({ createAccount, openDevice }) => {

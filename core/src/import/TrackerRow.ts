@@ -1,7 +1,7 @@
 import { capitalize, sortBy } from 'es-toolkit';
 import { RowError } from './errors';
 import { findByKeyword, toKeyword, type Header, type HeaderColumn } from './Header';
-import type { SkipReason, TrackerCsv, TrackerCsvOptions } from './types';
+import type { CellOption, SkipReason, TrackerCsv, TrackerCsvOptions } from './types';
 
 /** Nara Baby names its columns "[Type] Field". */
 const TYPE_PREFIX = /^\[.+\] */;
@@ -98,9 +98,9 @@ export class TrackerRow {
   }
 
   /** Returns the answer that the cell `name` needs, or skips the row if there is none. */
-  requireAnswer<Option extends 'dateOrder' | 'units'>(option: Option, name: string) {
+  requireAnswer<Option extends CellOption>(option: Option, name: string) {
     this.file.ambiguousCells[option] ??= this.getText(name);
-    const reason = option === 'units' ? 'units_required' : 'date_order_required';
+    const reason = option === 'dateOrder' ? 'date_order_required' : 'units_required';
     return this.file.options[option] ?? this.rejectCell(reason, name);
   }
 

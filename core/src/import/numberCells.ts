@@ -116,7 +116,7 @@ export function readMeasure(row: TrackerRow, name: string, measure: Measure): nu
   }
   const [, unit, factor = 1] =
     unitKeyword === ''
-      ? [undefined, getUnit(quantity, row.requireAnswer('units', name))]
+      ? [undefined, getUnit(quantity, row.requireAnswer(`${quantity}Units`, name))]
       : (UNIT_SPELLINGS[quantity].find(([keyword]) => keyword.test(unitKeyword)) ??
         row.rejectCell('invalid_value', unitKeyword === unitCell ? `${name} Unit` : name));
   const value = parseNumber(digits, unit === 'ml' ? GROUPED_MILLILITERS : undefined);

@@ -10,6 +10,7 @@ import { scanRows } from './scanRows';
 import { TrackerRow, type FileContext } from './TrackerRow';
 import {
   DATE_ORDERS,
+  UNIT_OPTIONS,
   type ImportedRow,
   type SkippedRow,
   type TrackerCsv,
@@ -24,10 +25,15 @@ const PHASE_COUNT = 3;
 
 const optionsSchema = z.object({
   dateOrder: z.enum(DATE_ORDERS).optional(),
-  units: z.enum(UNIT_SYSTEMS).optional(),
+  ...Object.fromEntries(UNIT_OPTIONS.map((option) => [option, z.enum(UNIT_SYSTEMS).optional()])),
   childName: z.string().optional(),
   fileName: z.string().optional(),
 });
+
+function resolveOptions(options: TrackerCsvOptions): TrackerCsvOptions {
+  const unitEntries = UNIT_OPTIONS.map((option) => [option, options[option] ?? options.units]);
+  return optionsSchema.parse({ ...options, ...Object.fromEntries(unitEntries) });
+}
 
 /** Returns `text` without byte order marks and with `\n` line ends. */
 function normalizeText(text: string): string {
@@ -78,7 +84,7 @@ export function* parseTrackerCsvInSteps(
   const text = normalizeText(fileText);
   const { layout, header, headerLine, delimiter, isPadded } = detectLayout(text);
   const csvText = isPadded ? removeCellPadding(text, delimiter) : text;
-  const file: FileContext = { header, options: optionsSchema.parse(options), ambiguousCells: {} };
+  const file: FileContext = { header, options: resolveOptions(options), ambiguousCells: {} };
   const csvRows = yield* runPhase(readDataRows(csvText, delimiter, headerLine), 0, PHASE_COUNT);
   const { childNames, provenDateOrder } = yield* runPhase(
     scanRows(csvRows, layout, file),

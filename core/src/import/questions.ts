@@ -1,11 +1,10 @@
 import { uniq, uniqBy } from 'es-toolkit';
 import { toKeyword } from './Header';
-import type { TrackerCsv, TrackerSource } from './types';
+import { UNIT_OPTIONS, type CellOption, type TrackerCsv, type TrackerSource } from './types';
 
 /** One answer applies to every file of `source`. */
 export type ImportQuestion = { source: TrackerSource } & (
-  | { option: 'childName'; childNames: string[] }
-  | { option: 'dateOrder' | 'units'; exampleCell: string }
+  { option: 'childName'; childNames: string[] } | { option: CellOption; exampleCell: string }
 );
 
 /** Returns what `files` leave open, whether or not it has been answered. */
@@ -18,7 +17,7 @@ export function listImportQuestions(files: readonly TrackerCsv[]): ImportQuestio
     );
     const questions: ImportQuestion[] =
       childNames.length > 1 ? [{ source, option: 'childName', childNames }] : [];
-    for (const option of ['dateOrder', 'units'] as const) {
+    for (const option of ['dateOrder', ...UNIT_OPTIONS] as const) {
       const exampleCell = sourceFiles.map((file) => file.ambiguousCells[option]).find(Boolean);
       if (exampleCell !== undefined) {
         questions.push({ source, option, exampleCell });

@@ -1,5 +1,5 @@
 import type { BabyEvent } from '../babies/events';
-import type { UnitSystem } from '../units';
+import type { Quantity, UnitSystem } from '../units';
 
 export const TRACKER_SOURCES = [
   'huckleberry',
@@ -14,15 +14,28 @@ export type TrackerSource = (typeof TRACKER_SOURCES)[number];
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-/** Answers to what a file leaves open. `dateOrder` and `units` never override the file. */
-export interface TrackerAnswers {
+/** One per quantity, because a family may measure milk in ml and weight in lb. */
+export const UNIT_OPTIONS = [
+  'volumeUnits',
+  'weightUnits',
+  'lengthUnits',
+  'temperatureUnits',
+] as const satisfies `${Quantity}Units`[];
+type UnitOption = (typeof UNIT_OPTIONS)[number];
+
+/** An option that says how to read an ambiguous cell. It never overrides the file. */
+export type CellOption = 'dateOrder' | UnitOption;
+
+/** Answers to what a file leaves open. */
+export interface TrackerAnswers extends Partial<Record<UnitOption, UnitSystem>> {
   dateOrder?: DateOrder;
-  units?: UnitSystem;
   /** Skips the rows of any other child. */
   childName?: string;
 }
 
 export interface TrackerCsvOptions extends TrackerAnswers {
+  /** The default of every one of `UNIT_OPTIONS`. */
+  units?: UnitSystem;
   /** Only the name of a Baby Tracker bottle file states its milk type. */
   fileName?: string;
 }
@@ -79,6 +92,6 @@ export interface TrackerCsv {
   /** The origin of each of `events`. */
   rows: ImportedRow[];
   /** For each option that the result depends on, the first cell that needs it. */
-  ambiguousCells: { dateOrder?: string; units?: string };
+  ambiguousCells: Partial<Record<CellOption, string>>;
   childNames: string[];
 }

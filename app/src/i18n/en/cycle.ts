@@ -62,7 +62,8 @@ export default {
   forecast: {
     title: '3-day forecast',
     needsData: 'Log more days',
-    needsDataMessage: 'It needs how you felt on these days in {{count}}\u00a0past cycles.',
+    needsDataMessage:
+      'Your forecast appears once you’ve logged mood or energy through {{count}}\u00a0cycles.',
     partial: 'Log more days to fill in the gaps.',
     source: 'Your averages on the same days of past cycles.',
     locked: 'Your forecast is ready',

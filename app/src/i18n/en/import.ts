@@ -35,14 +35,27 @@ export default {
   entryCount_other: '{{count, number}} entries',
   number: '{{value, number}}',
   question: {
-    childName: 'Whose entries are for {{name}}?',
-    dateOrder: 'Which date is “{{example}}”?',
-    units: 'Which units did you use?',
-    childNameHint: 'The {{source}} export has more than one child.',
-    dateOrderHint: 'The {{source}} export doesn’t say if the day or the month comes first.',
-    unitsHint: 'The {{source}} export has numbers without a unit, such as “{{example}}”.',
-    metric: 'ml, kg, cm, °C',
-    imperial: 'oz, lb, in, °F',
+    childName: {
+      title: 'Whose entries are for {{name}}?',
+      hint: 'The {{source}} export has more than one child.',
+    },
+    dateOrder: {
+      title: 'Which date is “{{example}}”?',
+      hint: 'The {{source}} export doesn’t say if the day or the month comes first.',
+    },
+    units: { hint: 'The {{source}} export has numbers without a unit, such as “{{example}}”.' },
+    volumeUnits: { title: 'How did you measure milk?', metric: 'Milliliters', imperial: 'Ounces' },
+    weightUnits: { title: 'How did you measure weight?', metric: 'Kilograms', imperial: 'Pounds' },
+    lengthUnits: {
+      title: 'How did you measure length and head size?',
+      metric: 'Centimeters',
+      imperial: 'Inches',
+    },
+    temperatureUnits: {
+      title: 'How did you measure temperature?',
+      metric: 'Celsius',
+      imperial: 'Fahrenheit',
+    },
   },
   summary: { new: 'New', existing: 'Already here', skipped: 'Skipped' },
   type: {

@@ -14,18 +14,22 @@ import { i18n } from '@i18n/i18n';
 const MAX_CHILD_COUNT = 50;
 
 function listOptions(question: ImportQuestion): ChoiceOption<string>[] {
-  switch (question.option) {
+  const { option } = question;
+  switch (option) {
     case 'childName':
       return question.childNames
         .slice(0, MAX_CHILD_COUNT)
         .map((name) => ({ value: name, label: name }));
-    case 'units':
-      return UNIT_SYSTEMS.map((value) => ({ value, label: i18n.t(`import:question.${value}`) }));
     case 'dateOrder':
       return DATE_ORDERS.flatMap((value) => {
         const timestamp = parseTimestamp(question.exampleCell, value);
         return timestamp ? { value, label: formatCalendarDate(timestamp.date, 'withYear') } : [];
       });
+    default:
+      return UNIT_SYSTEMS.map((value) => ({
+        value,
+        label: i18n.t(`import:question.${option}.${value}`),
+      }));
   }
 }
 
@@ -44,7 +48,8 @@ export function QuestionPanel({ question, babyName, answers, onAnswer }: Questio
     source: t(`source.${question.source}`),
     example: option === 'childName' ? '' : question.exampleCell,
   };
-  const title = t(`question.${option}`, values);
+  const title = t(`question.${option}.title`, values);
+  const hintKey = option === 'childName' || option === 'dateOrder' ? option : 'units';
   return (
     <Panel>
       <Column gap="tiny">
@@ -52,7 +57,7 @@ export function QuestionPanel({ question, babyName, answers, onAnswer }: Questio
           {title}
         </Typography>
         <Typography variant="detail" tone="textSoft">
-          {t(`question.${option}Hint`, values)}
+          {t(`question.${hintKey}.hint`, values)}
         </Typography>
         <RadioChips
           label={title}
