@@ -1,6 +1,7 @@
-import { clamp, sortBy } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 import { median, medianAbsoluteDeviation } from 'simple-statistics';
 import type { BabyEvent } from '../babies/events';
+import { getSleepSpans, type TimeSpan } from '../statistics/timeSpans';
 import {
   DAY_MS,
   getElapsedMs,
@@ -27,21 +28,16 @@ export interface NapPrediction {
   windowEnd: Instant;
 }
 
-interface SleepInterval {
-  startMs: number;
-  endMs: number;
-}
-
 /** Returns the gaps that end in a daytime sleep or, if there are none, all of them. */
-function getWakeWindowsMs(sleeps: readonly SleepInterval[]): number[] {
+function getWakeWindowsMs(sortedSleeps: readonly TimeSpan[]): number[] {
   const gaps: { durationMs: number; isNight: boolean }[] = [];
   let wakeMs = -Infinity;
-  for (const { startMs, endMs } of sortBy(sleeps, ['startMs'])) {
+  for (const { startMs, endMs } of sortedSleeps) {
     const durationMs = startMs - wakeMs;
     if (durationMs > SAME_SLEEP_GAP_MS && durationMs <= MAX_WAKE_WINDOW_MS) {
       gaps.push({ durationMs, isNight: isNightTime(toInstant(startMs)) });
     }
-    wakeMs = Math.max(wakeMs, endMs);
+    wakeMs = endMs;
   }
   const daytimeGaps = gaps.filter(({ isNight }) => !isNight);
   return (daytimeGaps.length > 0 ? daytimeGaps : gaps).map(({ durationMs }) => durationMs);
@@ -65,14 +61,18 @@ export function predictNextNap({
   if (sleeps.some(({ end }) => end === undefined)) {
     return undefined;
   }
-  const recentSleeps = sleeps
-    .map(({ start, end = start }) => ({ startMs: Date.parse(start), endMs: Date.parse(end) }))
-    .filter(({ endMs }) => endMs >= nowMs - NAP_HISTORY_DAYS * DAY_MS);
+  const recentSleeps = getSleepSpans(sleeps, now).filter(
+    ({ endMs }) => endMs >= nowMs - NAP_HISTORY_DAYS * DAY_MS,
+  );
   const wakeWindowsMs = getWakeWindowsMs(recentSleeps);
-  if (recentSleeps.length < MIN_SLEEP_COUNT || wakeWindowsMs.length === 0) {
+  const lastWakeMs = recentSleeps.at(-1)?.endMs;
+  if (
+    lastWakeMs === undefined ||
+    recentSleeps.length < MIN_SLEEP_COUNT ||
+    wakeWindowsMs.length === 0
+  ) {
     return undefined;
   }
-  const lastWakeMs = Math.max(...recentSleeps.map(({ endMs }) => endMs));
   const expectedMs = lastWakeMs + median(wakeWindowsMs);
   const marginMs = clamp(medianAbsoluteDeviation(wakeWindowsMs), MIN_MARGIN_MS, MAX_MARGIN_MS);
   return {

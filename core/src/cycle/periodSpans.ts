@@ -53,24 +53,20 @@ export function isSamePeriod(first: DateInterval, second: DateInterval): boolean
     : continuesPeriod(second, first.start);
 }
 
-/** A logged end closes the span, unless an open record starts after it. */
-function appendRecord(
-  span: PeriodSpan | undefined,
-  record: Draft<Period>,
+/** `loggedEnd` closes the span, unless an open record starts after it, at `lastStart`. */
+function resolveSpanEnd(
+  {
+    start,
+    lastStart,
+    loggedEnd,
+  }: { start: CalendarDate; lastStart: CalendarDate; loggedEnd?: CalendarDate },
   periodLength: number,
-): PeriodSpan {
-  const { id, start } = span ?? record;
-  const records = [...(span?.records ?? []), record];
-  const loggedEnd = records
-    .flatMap(({ end }) => end ?? [])
-    .sort()
-    .at(-1);
-  if (loggedEnd !== undefined && loggedEnd >= record.start) {
-    return { id, start, end: loggedEnd, isOpen: false, records };
+): Pick<PeriodSpan, 'end' | 'isOpen'> {
+  if (loggedEnd !== undefined && loggedEnd >= lastStart) {
+    return { end: loggedEnd, isOpen: false };
   }
   const estimatedEnd = estimatePeriodEnd(start, periodLength);
-  const end = estimatedEnd > record.start ? estimatedEnd : record.start;
-  return { id, start, end, isOpen: true, records };
+  return { end: estimatedEnd > lastStart ? estimatedEnd : lastStart, isOpen: true };
 }
 
 /** Returns the distinct periods, oldest first. `periodLength` is the length of an open period. */
@@ -82,8 +78,13 @@ export function mergePeriods(
   const spans: PeriodSpan[] = [];
   for (const record of sortBy(liveRecords, ['start', 'id'])) {
     const lastSpan = spans.at(-1);
-    const isContinuation = lastSpan !== undefined && continuesPeriod(lastSpan, record.start);
-    spans.push(appendRecord(isContinuation ? spans.pop() : undefined, record, periodLength));
+    const span = lastSpan && continuesPeriod(lastSpan, record.start) ? spans.pop() : undefined;
+    const { id, start } = span ?? record;
+    const records = span?.records ?? [];
+    records.push(record);
+    const loggedEnd = span && !span.isOpen && span.end > (record.end ?? '') ? span.end : record.end;
+    const end = resolveSpanEnd({ start, lastStart: record.start, loggedEnd }, periodLength);
+    spans.push({ id, start, ...end, records });
   }
   return spans;
 }

@@ -49,7 +49,7 @@ export function summarizeDay(query: DayQuery): DayTotals {
     feedCount: breastFeedCount + bottles.length,
     breastFeedCount,
     bottleCount: bottles.length,
-    bottleMl: sumBy(bottles, ({ amountMl }) => amountMl),
+    bottleMl: sumBy(bottles, ({ amountMl = 0 }) => amountMl),
     sleepMinutes: sumSpanMinutes(clipTimeSpans(getSleepSpans(events, query.now), daySpan)),
     diaperCount: diapers.length,
     diaperCountByKind: {

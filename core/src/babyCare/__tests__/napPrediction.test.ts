@@ -40,6 +40,13 @@ test('adds the median wake window to the last wake, whatever the order of events
   });
 });
 
+test('counts a sleep that was logged more than once as one', () => {
+  const sleeps = buildSleeps(FIVE_SLEEPS);
+  expect(predictAt('16:30', [...sleeps.slice(1), ...buildSleeps('15:05-15:55')])).toBeUndefined();
+  const copies = Array.from({ length: 40_000 }, () => sleeps).flat();
+  expect(predictAt('16:30', copies)).toEqual(predictAt('16:30', sleeps));
+});
+
 test('needs 5 sleeps of the last 3 days, not counting deleted ones', () => {
   const fourSleeps = buildSleeps(FIVE_SLEEPS).slice(1);
   const deletedSleeps = buildSleeps('10:00-11:00', 14).map((sleep) => ({
@@ -60,7 +67,10 @@ test('predicts nothing during a sleep', () => {
 test.each([
   ['night wakings', '00:00-01:00 01:20-03:00 03:20-05:00 05:20-07:00 09:00-10:00'],
   ['gaps of 10 minutes or less', '06:00-07:00 09:00-09:10 09:20-09:30 09:35-09:45 09:50-10:00'],
-  ['sleeps inside another', '06:00-07:00 09:00-10:00 09:05-09:10 09:25-09:30 09:45-09:50'],
+  [
+    'sleeps inside another',
+    '00:00-01:00 02:00-03:00 04:00-05:00 06:00-07:00 09:00-10:00 09:05-09:10 09:25-09:30',
+  ],
 ])('leaves out %s', (_, ranges) => {
   expect(predictAt('10:30', buildSleeps(ranges))?.expectedAt).toBe(getInstant('12:00'));
 });

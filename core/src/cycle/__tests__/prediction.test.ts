@@ -39,6 +39,11 @@ describe('predictCycle', () => {
     });
   });
 
+  test('merges any number of records of one period', () => {
+    const period = { ...buildPeriod(10), end: getDaysAgo(7) };
+    expect(predictToday(range(50_000).map(() => period))).toEqual(predictToday([period]));
+  });
+
   test('ignores deleted and future periods', () => {
     expect(predictToday([{ ...buildPeriod(3), deleted: true }, buildPeriod(-2)])).toBeUndefined();
   });

@@ -24,6 +24,14 @@ const summarizeEvents = (...parameters) => summarizeDay(buildDayQuery(...paramet
 afterEach(() => setTimeZone('UTC'));
 
 describe('summarizeDay', () => {
+  test('counts a bottle without an amount as a feed of 0 ml', () => {
+    const events = [
+      buildEvent('feed_bottle', '08:00'),
+      buildEvent('feed_bottle', '10:00', { amountMl: 90 }),
+    ];
+    expect(summarizeEvents(events)).toMatchObject({ feedCount: 2, bottleMl: 90 });
+  });
+
   test('counts each kind, and does not count pumped milk as intake', () => {
     const events = [
       buildTimer('pump', '10:00', '10:15', { leftMl: 70, rightMl: 50 }),
