@@ -17,7 +17,7 @@ import { pushChanges } from './push';
 const pushRequestSchema = z.object({ changes: z.array(z.unknown()) });
 const pullQuerySchema = z.object({
   since: z.string().optional(),
-  wait: z.coerce.number().min(0).max(PULL_MAX_WAIT_SECONDS).default(0),
+  wait: z.coerce.number().min(0).default(0),
 });
 
 export function createSyncRouter(context: ServerContext): Router {
@@ -41,7 +41,7 @@ export function createSyncRouter(context: ServerContext): Router {
     const page = await pullChanges(context, {
       userId: getUserId(response),
       since,
-      waitMs: wait * SECOND_MS,
+      waitMs: Math.min(wait, PULL_MAX_WAIT_SECONDS) * SECOND_MS,
       signal: disconnection.signal,
     });
     response.json(page);

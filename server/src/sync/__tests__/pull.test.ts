@@ -62,7 +62,7 @@ describe('paging', () => {
     expect((await owner.pull({ since: page.cursor })).changes).toEqual([]);
   });
 
-  test.each(['abc', 'e30', '2026-13-01T00:00:00Z', '&wait=26', '&wait=-1', 'a&since=b'])(
+  test.each(['abc', 'e30', '2026-13-01T00:00:00Z', '&wait=x', '&wait=-1', 'a&since=b'])(
     'since=%s is a 400',
     async (since) => {
       expectError(await requestPull(await server.createClient(), since), 400, 'invalid_request');
@@ -79,6 +79,11 @@ describe('a waiting pull', () => {
       cursor,
       hasMore: false,
     });
+  });
+
+  test('accepts a wait above the limit', async () => {
+    const user = await server.createClient();
+    expect((await user.pull({ wait: 60 })).changes).toHaveLength(1);
   });
 
   test('holds no database connection', async () => {
