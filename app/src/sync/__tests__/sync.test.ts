@@ -310,6 +310,24 @@ describe('shared care', () => {
     expect(await expectConvergence(phone, caregiver)).toHaveLength(21);
   });
 
+  test('a new invite brings back a baby whose purge was stored without its cursor', async () => {
+    const { id } = caregiver.database
+      .queryRecords('memberships')
+      .find(({ role }) => role === 'caregiver');
+    await phone.services.api.http.delete(`/members/${id}`);
+    caregiver.beforeWrite = () => {
+      if (caregiver.listStoredKeys(`shard/${baby.id}`).length === 0) {
+        caregiver.kill();
+      }
+    };
+    await caregiver.engine.syncNow();
+    caregiver.beforeWrite = () => {};
+    await server.admin.addCaregiver(baby.id, caregiver.userId);
+    await caregiver.restart();
+    await syncDevices(caregiver);
+    expect(await expectConvergence(phone, caregiver)).toHaveLength(1);
+  });
+
   test("a deleted baby leaves a notice only on other users' devices", async () => {
     await phone.saveRecord('babies', { ...baby, deleted: true });
     await syncDevices(phone, tablet, caregiver);

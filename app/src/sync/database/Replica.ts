@@ -164,7 +164,14 @@ export class Replica {
       return;
     }
     const { state } = this;
+    if (Object.keys(this.storedState.babyAccess).some((babyId) => !state.babyAccess[babyId])) {
+      await this.writeState({ ...this.storedState, isPurgeIncomplete: true });
+    }
     await this.outbox.writeDirtyParts(() => this.shards.writeDirtyShards());
+    await this.writeState(state);
+  }
+
+  private async writeState(state: SyncState): Promise<void> {
     if (!isEqual(state, this.storedState)) {
       await writeSyncState(this.storage, state);
       this.storedState = state;

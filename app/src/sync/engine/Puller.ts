@@ -43,10 +43,10 @@ export class Puller {
       await this.pullPages(false, signal);
     }
     // Only a pull from the old cursor reports removed babies, so the refetch comes second.
-    if (replica.shards.unreadableKeys.size > 0) {
+    if (replica.shards.unreadableKeys.size > 0 || replica.state.isPurgeIncomplete) {
       await waitForHistory();
       this.refetchedKeys = [...replica.shards.unreadableKeys];
-      replica.updateState({ cursor: undefined });
+      replica.updateState({ cursor: undefined, isPurgeIncomplete: undefined });
       await this.pullPages(false, signal);
     }
     await this.resendLostVersions(unconfirmedVersions);

@@ -9,6 +9,8 @@ const syncStateSchema = z.object({
   /** Server time minus device time. */
   clockOffsetMs: z.number().default(0),
   hasCompletedPull: z.boolean().default(false),
+  /** A baby's shards may have been removed while the stored `cursor` still includes that baby. */
+  isPurgeIncomplete: z.boolean().optional(),
   babyAccess: z.record(z.string(), z.enum(['active', 'paused'])).default({}),
   removedBabies: z.array(z.object({ babyId: z.string(), name: z.string() })).default([]),
 });
