@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { emailSchema, SESSION_IDLE_TIMEOUT_MS } from '@moonwren/core';
 import type { AuthorizedClient } from '@api/client';
 import { revokeRefreshToken, verifySignInCode } from '@api/services/authService';
 import type { Platform } from '@platform/types';
@@ -12,7 +13,11 @@ import { readValues } from '@sync/storage/format';
 const SESSION_STORAGE_NAME = 'session';
 const EXPIRED_USER_KEY = 'expiredUser';
 
-const expiredUserSchema = z.object({ userId: z.string(), email: z.string().optional() });
+const expiredUserSchema = z.object({
+  userId: z.string(),
+  email: z.string().optional(),
+  createdAt: z.string().optional(),
+});
 
 export function createSessionStore(
   platform: Platform,
@@ -76,8 +81,21 @@ export function createSessionStore(
     }
   }
 
+  /**
+   * Returns the id under which a server that was restored from a backup can recreate the account.
+   * An account older than the idle timeout may have been deleted without this device being told.
+   */
+  function getPreviousUserId(email: string): string | undefined {
+    if (!expiredUser?.createdAt || expiredUser.email !== emailSchema.safeParse(email).data) {
+      return undefined;
+    }
+    const accountAgeMs = getDeviceTimeMs() - Date.parse(expiredUser.createdAt);
+    return accountAgeMs < SESSION_IDLE_TIMEOUT_MS ? expiredUser.userId : undefined;
+  }
+
   async function signIn(email: string, code: string): Promise<void> {
-    const { user, accessToken, refreshToken } = await verifySignInCode(client.http, email, code);
+    const request = { email, code, previousUserId: getPreviousUserId(email) };
+    const { user, accessToken, refreshToken } = await verifySignInCode(client.http, request);
     await enqueueTransition(async () => {
       if (session) {
         await closeSession();
@@ -126,7 +144,8 @@ export function createSessionStore(
       return;
     }
     const { userId, database } = session;
-    expiredUser = { userId, email: database.getRecord('users', userId)?.email };
+    const user = database.getRecord('users', userId);
+    expiredUser = { userId, email: user?.email, createdAt: user?.createdAt };
     await closeSession();
     await sessionStorage.setMany({ [EXPIRED_USER_KEY]: JSON.stringify(expiredUser) }).catch(noop);
     await client.clearCredentials().catch(noop);

@@ -1,11 +1,12 @@
 import type { User } from '../account/schemas';
 import type { SyncedRecord } from '../records/definition';
-import type { Instant } from '../time';
+import { DAY_MS, type Instant } from '../time';
 
 export const PUSH_MAX_CHANGES = 500;
 export const PUSH_MAX_BYTES = 2 * 1024 * 1024;
 export const PULL_PAGE_SIZE = 2000;
 export const PULL_MAX_WAIT_SECONDS = 25;
+export const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
 
 export interface ApiError {
   code: string;

@@ -2,7 +2,7 @@ import { createRecordId, toInstant, type User } from '@moonwren/core';
 import { eq } from 'drizzle-orm';
 import { publishEntitlementExpiry } from '../billing/entitlements';
 import type { Orm, Transaction } from '../database/database';
-import { accounts } from '../database/tables';
+import { accounts, scopes } from '../database/tables';
 import { writeRecords } from '../scopes/records';
 import { insertScope, lockUserScope } from '../scopes/scopes';
 import { getUserRecord } from './userRecord';
@@ -15,8 +15,13 @@ export async function findAccountId(orm: Orm, email: string): Promise<string | u
   return account?.id;
 }
 
-async function createAccount(transaction: Transaction, email: string): Promise<User> {
-  const account = { id: createRecordId(), email, createdAt: transaction.now };
+async function allocateAccountId(orm: Orm, preferredId?: string): Promise<string> {
+  const isUnused = preferredId && (await orm.$count(scopes, eq(scopes.id, preferredId))) === 0;
+  return isUnused ? preferredId : createRecordId();
+}
+
+async function createAccount(transaction: Transaction, id: string, email: string): Promise<User> {
+  const account = { id, email, createdAt: transaction.now };
   await transaction.orm.insert(accounts).values(account);
   await insertScope(transaction, { id: account.id, type: 'user', ownerId: account.id });
   const record: User = {
@@ -33,11 +38,15 @@ async function createAccount(transaction: Transaction, email: string): Promise<U
   return record;
 }
 
-/** `email` must already be normalized by `emailSchema`. */
-export async function findOrCreateAccount(transaction: Transaction, email: string): Promise<User> {
+/** `email` must be normalized by `emailSchema`. A new account gets `preferredId` if that is unused. */
+export async function findOrCreateAccount(
+  transaction: Transaction,
+  email: string,
+  preferredId?: string,
+): Promise<User> {
   const userId = await findAccountId(transaction.orm, email);
   if (userId === undefined) {
-    return createAccount(transaction, email);
+    return createAccount(transaction, await allocateAccountId(transaction.orm, preferredId), email);
   }
   await publishEntitlementExpiry(transaction, userId);
   return getUserRecord(transaction.orm, userId);

@@ -1,4 +1,4 @@
-import { emailSchema, type VerifyResponse } from '@moonwren/core';
+import { emailSchema, idSchema, type VerifyResponse } from '@moonwren/core';
 import { Router } from 'express';
 import { z } from 'zod';
 import { findOrCreateAccount } from '../accounts/accounts';
@@ -15,7 +15,11 @@ import {
 } from './signInCodes';
 
 const codeRequestSchema = z.object({ email: emailSchema });
-const verifyRequestSchema = z.object({ email: emailSchema, code: z.string().trim() });
+const verifyRequestSchema = z.object({
+  email: emailSchema,
+  code: z.string().trim(),
+  previousUserId: idSchema.optional(),
+});
 const refreshTokenRequestSchema = z.object({ refreshToken: z.string() });
 
 /** A failed send neither counts against `email` nor replaces its earlier code. */
@@ -43,7 +47,7 @@ async function verifySignInCode(
       // Throwing here would roll back the attempt count.
       return undefined;
     }
-    const user = await findOrCreateAccount(transaction, input.email);
+    const user = await findOrCreateAccount(transaction, input.email, input.previousUserId);
     return { ...(await startSession(transaction, user.id)), user };
   });
   if (!session) {

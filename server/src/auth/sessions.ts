@@ -1,5 +1,10 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
-import { addMilliseconds, DAY_MS, MINUTE_MS, type TokenPair } from '@moonwren/core';
+import {
+  addMilliseconds,
+  MINUTE_MS,
+  SESSION_IDLE_TIMEOUT_MS,
+  type TokenPair,
+} from '@moonwren/core';
 import { and, eq, gt, inArray, ne, sql } from 'drizzle-orm';
 import { defineStatement, type Database, type Orm, type Transaction } from '../database/database';
 import { sessions, tokenPairs } from '../database/tables';
@@ -7,7 +12,6 @@ import { HttpError } from '../http/errors';
 
 const TOKEN_BYTE_COUNT = 32;
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
-const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
 
 const getAccessTokenLookup = defineStatement((orm) =>
   orm

@@ -9,10 +9,9 @@ export async function requestSignInCode(http: AxiosInstance, email: string): Pro
 
 export async function verifySignInCode(
   http: AxiosInstance,
-  email: string,
-  code: string,
+  request: { email: string; code: string; previousUserId?: string },
 ): Promise<VerifyResponse> {
-  return (await http.post<VerifyResponse>('/auth/verify', { email, code })).data;
+  return (await http.post<VerifyResponse>('/auth/verify', request)).data;
 }
 
 export async function refreshTokens(

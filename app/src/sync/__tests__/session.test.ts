@@ -120,6 +120,31 @@ describe('tokens', () => {
     expect(await expectConvergence(device)).toHaveLength(1);
   });
 
+  test('an account that a restored backup lacks gets its records back', async () => {
+    const restoreBackup = await server.database.createBackup();
+    const newcomer = await startDevice(server);
+    const newborn = createBaby();
+    await newcomer.saveRecord('babies', newborn);
+    await newcomer.saveEvents([createDiaper(newborn)]);
+    await syncDevices(newcomer);
+    await restoreBackup();
+    await newcomer.saveEvents([createDiaper(newborn)]);
+    await waitUntil(() => newcomer.state.status === 'signedOut');
+    await newcomer.restart();
+    await newcomer.signIn();
+    await syncDevices(newcomer);
+    expect(await expectConvergence(newcomer)).toHaveLength(2);
+  });
+
+  test('a device that was idle past its session does not bring back a deleted account', async () => {
+    await device.services.api.http.delete('/account');
+    device.clockSkewMs = 365 * DAY_MS;
+    await expireWithUnsentChange();
+    const deletedUserId = device.userId;
+    await device.signIn();
+    expect(device.userId).not.toBe(deletedUserId);
+  });
+
   test("another user sees and sends nothing of an expired user's", async () => {
     device.services.queryClient.setQueryData(['invites'], []);
     await expireWithUnsentChange();

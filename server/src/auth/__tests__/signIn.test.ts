@@ -1,7 +1,7 @@
-import { DAY_MS, MINUTE_MS } from '@moonwren/core';
+import { createRecordId, DAY_MS, MINUTE_MS } from '@moonwren/core';
 import { range } from 'es-toolkit';
 import { createApiClient } from '../../../../dev/testing/testClient';
-import { expectError, setUpServer } from '../../__tests__/support/fixtures';
+import { createFamily, expectError, setUpServer } from '../../__tests__/support/fixtures';
 
 const server = setUpServer();
 
@@ -35,6 +35,19 @@ describe('sign-in codes', () => {
     ]);
     const second = await verifyCode('NEW@example.com', await requestCode('new@example.com'));
     expect(second.body.user).toEqual(first.body.user);
+  });
+
+  test('give a new account its previousUserId only if no user or baby has that id', async () => {
+    const { owner, babyId } = await createFamily(server);
+    const unusedId = createRecordId();
+    const signInWithId = async (previousUserId, email = `${createRecordId()}@example.com`) => {
+      const code = await requestCode(email);
+      return (await postJson('/auth/verify', { email, code, previousUserId })).body.user.id;
+    };
+    expect(await signInWithId(owner.userId)).not.toBe(owner.userId);
+    expect(await signInWithId(babyId)).not.toBe(babyId);
+    expect(await signInWithId(unusedId, owner.email)).toBe(owner.userId);
+    expect(await signInWithId(unusedId)).toBe(unusedId);
   });
 
   test('work once, also when submitted in parallel', async () => {
