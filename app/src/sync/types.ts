@@ -37,6 +37,8 @@ export interface DatabaseStatus {
   removedBabies: readonly { babyId: string; name: string }[];
   /** False while older shards are still being read after start-up. */
   isHistoryLoaded: boolean;
+  /** As `isHistoryLoaded`, for the user-scoped collections only. These load first. */
+  isUserHistoryLoaded: boolean;
   /**
    * True once a pull has reached the end of the server's history on this device. False again while
    * an unreadable shard awaits its refetch.

@@ -13,7 +13,7 @@ export function DayLogScreen({ route }: RouteProps<'DayLog'>) {
   const { t } = useTranslation('dayLog');
   const today = useCurrentDate();
   const [storedLog] = useDayLogs(date, date);
-  const isHistoryLoaded = useDatabaseStatus((status) => status.isHistoryLoaded);
+  const isHistoryLoaded = useDatabaseStatus((status) => status.isUserHistoryLoaded);
 
   // A log from a time zone further east can exist for a date after `today`.
   if (storedLog !== undefined || date === today || (date < today && isHistoryLoaded)) {

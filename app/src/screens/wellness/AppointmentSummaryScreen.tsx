@@ -81,7 +81,7 @@ function AppointmentSummary({ pregnancy }: { pregnancy: Pregnancy }) {
   const navigation = useNavigation();
   const { sharing } = usePlatform();
   const today = useCurrentDate();
-  const isHistoryLoaded = useDatabaseStatus((status) => status.isHistoryLoaded);
+  const isHistoryLoaded = useDatabaseStatus((status) => status.isUserHistoryLoaded);
   const { start } = getPregnancySpan(pregnancy);
   const periods = WEEK_COUNTS.map((count) => ({
     count,

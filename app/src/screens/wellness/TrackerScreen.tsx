@@ -33,7 +33,7 @@ function Tracker({ pregnancyId, type }: AppParams['WellnessTracker']) {
   const { t } = useTranslation('wellness');
   const navigation = useNavigation();
   const events = usePregnancyEvents(pregnancyId, { types: [type] });
-  const isEmpty = useDatabaseStatus((status) => status.isHistoryLoaded) && events.length === 0;
+  const isEmpty = useDatabaseStatus((status) => status.isUserHistoryLoaded) && events.length === 0;
 
   function renderScreen(pregnancy: Pregnancy) {
     const canAdd = pregnancy.status === 'active' || type === 'blood_pressure';

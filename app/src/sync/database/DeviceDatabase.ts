@@ -142,6 +142,7 @@ export class DeviceDatabase implements LocalDatabase {
       babyAccess: keepIfEqual(previous?.babyAccess, state.babyAccess),
       removedBabies: keepIfEqual(previous?.removedBabies, state.removedBabies),
       isHistoryLoaded: this.history.isLoaded,
+      isUserHistoryLoaded: this.history.isUserScopeLoaded,
       hasCompletedPull: state.hasCompletedPull && shards.unreadableKeys.size === 0,
       hasUnreadableChanges: outbox.hasUnreadableParts,
     });

@@ -1,22 +1,29 @@
-import { chunk } from 'es-toolkit';
+import { chunk, partition } from 'es-toolkit';
 import { SECOND_MS } from '@moonwren/core';
 import { createYielder } from '../concurrency';
+import { USER_SCOPE } from '../records';
+import type { ShardAddress } from '../storage/shardKeys';
 import type { Replica } from './Replica';
 
 /** Leaves the JavaScript thread to the first screen. */
 const START_DELAY_MS = 250;
 const SHARDS_PER_READ = 3;
+/** A week of the user's own records is much smaller than a baby's. */
+const USER_SHARDS_PER_READ = 20;
 const PUBLISH_INTERVAL_MS = SECOND_MS;
 
-/** Reads the shards that start-up left, newest first, in the background. */
+/** Reads the shards that start-up left in the background: the user's, then the babies', each newest first. */
 export class HistoryLoader {
   isLoaded: boolean;
+  isUserScopeLoaded: boolean;
   private activeLoad?: Promise<void>;
   private readonly startTimer?: ReturnType<typeof setTimeout>;
   private isStopped = false;
 
   constructor(private readonly replica: Replica) {
-    this.isLoaded = replica.shards.listUnloadedShards().length === 0;
+    const unloadedShards = replica.shards.listUnloadedShards();
+    this.isLoaded = unloadedShards.length === 0;
+    this.isUserScopeLoaded = !unloadedShards.some(({ scope }) => scope === USER_SCOPE);
     if (this.isLoaded) {
       this.activeLoad = Promise.resolve();
     } else {
@@ -32,9 +39,26 @@ export class HistoryLoader {
   }
 
   private async readShards(): Promise<void> {
+    const [userShards, babyShards] = partition(
+      this.replica.shards.listUnloadedShards(),
+      ({ scope }) => scope === USER_SCOPE,
+    );
+    await this.readBatches(chunk(userShards, USER_SHARDS_PER_READ));
+    if (!this.isStopped && !this.isUserScopeLoaded) {
+      this.isUserScopeLoaded = true;
+      this.replica.publishChanges();
+    }
+    await this.readBatches(chunk(babyShards, SHARDS_PER_READ));
+    if (!this.isStopped) {
+      this.isLoaded = true;
+      void this.replica.commitChanges();
+    }
+  }
+
+  private async readBatches(batches: ShardAddress[][]): Promise<void> {
     const yieldIfDue = createYielder();
     let publishedAtMs = Date.now();
-    for (const addresses of chunk(this.replica.shards.listUnloadedShards(), SHARDS_PER_READ)) {
+    for (const addresses of batches) {
       await yieldIfDue();
       if (this.isStopped) {
         return;
@@ -45,7 +69,5 @@ export class HistoryLoader {
         publishedAtMs = Date.now();
       }
     }
-    this.isLoaded = true;
-    void this.replica.commitChanges();
   }
 }

@@ -35,7 +35,7 @@ function NoCheckInsView({ isActive }: { isActive: boolean }) {
 export function PregnancyInsights({ pregnancy }: { pregnancy: Pregnancy }) {
   const { t } = useTranslation('symptoms');
   const navigation = useNavigation();
-  const isHistoryLoaded = useDatabaseStatus((status) => status.isHistoryLoaded);
+  const isHistoryLoaded = useDatabaseStatus((status) => status.isUserHistoryLoaded);
   const { dayLogs, summary, weeks } = usePregnancyLogs(pregnancy);
   if (!isHistoryLoaded) {
     return <LoadingView />;

@@ -66,7 +66,7 @@ interface EventHistoryProps {
 
 export function EventHistory({ events, children }: EventHistoryProps) {
   const { t } = useTranslation('wellness');
-  const isHistoryLoaded = useDatabaseStatus((status) => status.isHistoryLoaded);
+  const isHistoryLoaded = useDatabaseStatus((status) => status.isUserHistoryLoaded);
   return (
     <FlashList
       data={events}

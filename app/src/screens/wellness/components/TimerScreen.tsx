@@ -32,7 +32,7 @@ export function TimerScreen({
   const navigation = useNavigation();
   const hasLargeText = useHasLargeText();
   const isActive = pregnancy.status === 'active';
-  const isHistoryLoaded = useDatabaseStatus((status) => status.isHistoryLoaded);
+  const isHistoryLoaded = useDatabaseStatus((status) => status.isUserHistoryLoaded);
   const stoppedTimers = useMemo(() => timers.filter(({ end }) => end !== undefined), [timers]);
   useScreenAwake(isActive && keepsScreenAwake);
 
