@@ -12,6 +12,11 @@ import { and, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
 import type { Orm } from '../database/database';
 import { records } from '../database/tables';
 
+/** Above any real history; they bound the work that one request does on the event loop. */
+const MAX_PERIOD_COUNT = 1000;
+const MAX_PREGNANCY_COUNT = 50;
+const MAX_DAY_LOG_COUNT = 2000;
+
 function selectField(name: string): SQL {
   return sql`${records.document} ->> ${name}`;
 }
@@ -45,8 +50,8 @@ export async function readCycleHistory(
   today: CalendarDate,
 ): Promise<CycleHistory> {
   return buildCycleHistory({
-    periods: await listUserRecords(orm, userId, 'periods'),
-    pregnancies: await listUserRecords(orm, userId, 'pregnancies'),
+    periods: await listUserRecords(orm, userId, 'periods', { limit: MAX_PERIOD_COUNT }),
+    pregnancies: await listUserRecords(orm, userId, 'pregnancies', { limit: MAX_PREGNANCY_COUNT }),
     settings: resolveCycleSettings(userId, await listUserRecords(orm, userId, 'cycleSettings')),
     today,
   });
@@ -54,7 +59,7 @@ export async function readCycleHistory(
 
 export function listDayLogs(orm: Orm, userId: string, firstDate: CalendarDate): Promise<DayLog[]> {
   const condition = gte(selectField('date'), firstDate);
-  return listUserRecords(orm, userId, 'dayLogs', { condition });
+  return listUserRecords(orm, userId, 'dayLogs', { condition, limit: MAX_DAY_LOG_COUNT });
 }
 
 /** Returns the thread's last `limit` messages (default: all), oldest first. */

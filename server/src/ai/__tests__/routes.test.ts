@@ -272,6 +272,17 @@ describe('POST /ai/patterns', () => {
     expectNoIdentifiers(user);
   });
 
+  test('reads only the 2,000 day logs that were written last', async () => {
+    const user = await createUser('cycle', [createDayLog(5, ['headache'])]);
+    const emptyLogs = range(2000).map(() => createDayLog(1, []));
+    await server.admin.pushChanges(user.userId, [
+      ...emptyLogs,
+      ...[66, 38, 10].flatMap(createCycle),
+    ]);
+    expect((await requestPatterns(user)).body.cycleCount).toBe(3);
+    expect(getLastPrompt()[1].content).not.toContain('headache');
+  });
+
   test('calls the model once per cycle', async () => {
     const user = await createUser('cycle', [84, 56, 28].flatMap(createCycle));
     const [{ body: expected }] = await Promise.all(range(3).map(() => requestPatterns(user)));
