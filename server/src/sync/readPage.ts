@@ -1,5 +1,5 @@
 import { isEntitlementActive, PULL_PAGE_SIZE, type BabyAccess, type Instant } from '@moonwren/core';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import { publishEntitlementExpiry } from '../billing/entitlements';
 import { defineStatement, type Database, type Orm } from '../database/database';
 import { records } from '../database/tables';
@@ -8,6 +8,15 @@ import { listScopeAccess, type ScopeAccess } from '../scopes/access';
 import type { StoredChange } from '../scopes/records';
 import type { Cursor, ScopePosition } from './cursor';
 import { verifyCursorHistory } from './history';
+
+/** Bounds a pull's memory: `PULL_PAGE_SIZE` of the largest valid records take hundreds of MB. */
+const PAGE_MAX_BYTES = 10 * 1024 * 1024;
+
+/** What a page can still take. Its last record may exceed `byteCount`. */
+interface PageCapacity {
+  recordCount: number;
+  byteCount: number;
+}
 
 export interface Page {
   changes: StoredChange[];
@@ -18,12 +27,16 @@ export interface Page {
   expiryTimes: Instant[];
 }
 
-const getRangeLookup = defineStatement((orm) =>
-  orm
+const getRangeLookup = defineStatement((orm) => {
+  const range = orm
     .select({
       sequence: records.sequence,
       collection: records.collection,
       record: records.document,
+      // The stored size approximates the JSON's at no cost, unless the document is compressed.
+      byteCount: sql`case when pg_column_compression(${records.document}) is null
+        then pg_column_size(${records.document})
+        else octet_length(${records.document}::text) end`.as('byte_count'),
     })
     .from(records)
     .where(
@@ -34,9 +47,29 @@ const getRangeLookup = defineStatement((orm) =>
       ),
     )
     .orderBy(records.sequence)
-    .limit(sql.placeholder('limit'))
-    .prepare('read_record_range'),
-);
+    .limit(sql.placeholder('recordCount'))
+    .as('range');
+  const rows = orm
+    .select({
+      sequence: range.sequence,
+      collection: range.collection,
+      record: range.record,
+      byteCount: range.byteCount,
+      endOffset:
+        sql`sum(${range.byteCount}) over (order by ${range.sequence} rows unbounded preceding)`
+          .mapWith(Number)
+          .as('end_offset'),
+    })
+    .from(range)
+    .as('rows');
+  const { sequence, collection, record, byteCount, endOffset } = rows;
+  return orm
+    .select({ sequence, collection, record, endOffset })
+    .from(rows)
+    .where(lt(sql`${endOffset} - ${byteCount}`, sql.placeholder('byteCount')))
+    .orderBy(sequence)
+    .prepare('read_record_range');
+});
 
 /** Publishes the user's own expiry first, so that `premium` follows it without a scheduled job. */
 async function loadAccess(
@@ -62,17 +95,21 @@ async function readScope(
   orm: Orm,
   { scopeId, checkpoint, isPaused }: ScopeAccess,
   previous: ScopePosition | undefined,
-  limit: number,
-): Promise<{ changes: StoredChange[]; position: ScopePosition }> {
+  capacity: PageCapacity,
+): Promise<{ changes: StoredChange[]; byteCount: number; position: ScopePosition }> {
   const after = previous?.sequence ?? 0;
   const head = checkpoint.sequence;
-  if (isPaused || limit === 0 || after >= head) {
-    return { changes: [], position: { sequence: after, checkpoint, ...previous, isPaused } };
+  if (isPaused || capacity.recordCount === 0 || capacity.byteCount <= 0 || after >= head) {
+    const position = { sequence: after, checkpoint, ...previous, isPaused };
+    return { changes: [], byteCount: 0, position };
   }
-  const rows = await getRangeLookup(orm).execute({ scopeId, after, head, limit });
+  const rows = await getRangeLookup(orm).execute({ scopeId, after, head, ...capacity });
+  const { sequence = head, endOffset = 0 } = rows.at(-1) ?? {};
+  const isPageFull = rows.length === capacity.recordCount || endOffset >= capacity.byteCount;
   return {
     changes: rows.map(({ collection, record }) => ({ collection, record })),
-    position: { sequence: rows[limit - 1]?.sequence ?? head, checkpoint, isPaused },
+    byteCount: endOffset,
+    position: { sequence: isPageFull ? sequence : head, checkpoint, isPaused },
   };
 }
 
@@ -108,10 +145,17 @@ export async function readPage(
       entitlement && isEntitlementActive(entitlement, now) ? [entitlement.expiresAt] : [],
     ),
   };
+  const capacity = { recordCount: PULL_PAGE_SIZE, byteCount: PAGE_MAX_BYTES };
   for (const access of accessList) {
     const previous = previousCursor.get(access.scopeId);
-    const limit = PULL_PAGE_SIZE - page.changes.length;
-    const { changes, position } = await readScope(database.orm, access, previous, limit);
+    const { changes, byteCount, position } = await readScope(
+      database.orm,
+      access,
+      previous,
+      capacity,
+    );
+    capacity.recordCount -= changes.length;
+    capacity.byteCount -= byteCount;
     page.changes.push(...changes);
     page.cursor.set(access.scopeId, position);
     page.hasMore ||= !access.isPaused && position.sequence < access.checkpoint.sequence;

@@ -35,6 +35,22 @@ describe('paging', () => {
     expect(listIds(second.changes)).toContain(first.changes[10].record.id);
   });
 
+  test('a page of large records ends at 10 MB across scopes', async () => {
+    const owner = await server.createClient();
+    const triplets = range(3).map(() => createBaby());
+    const note = '語'.repeat(4000);
+    const diapers = triplets.flatMap(({ record }) =>
+      range(500).map(() => createDiaper(record.id, { note })),
+    );
+    await server.admin.pushChanges(owner.userId, [...triplets, ...diapers]);
+    const first = await owner.pull();
+    expect(Buffer.byteLength(JSON.stringify(first.changes)) / 2 ** 20).toBeCloseTo(10, 1);
+    const second = await owner.pull({ since: first.cursor });
+    expect([first.hasMore, second.hasMore]).toEqual([true, false]);
+    const events = [...first.changes, ...second.changes].filter(({ record }) => record.note);
+    expect(listIds(events).sort()).toEqual(listIds(diapers).sort());
+  });
+
   test('a reader that follows parallel writers gets each change once', async () => {
     const { owner, caregiver, babyId } = await createFamily(server);
     let { cursor } = await caregiver.pull();
