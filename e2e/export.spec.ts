@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import {
   buildBaby,
   buildBottle,
@@ -73,6 +74,26 @@ test('limits the export to the chosen dates', async ({ createAccount, openDevice
     { Date: getDaysAgo(60) },
     { Date: getDaysAgo(50) },
   ]);
+});
+
+test('waits for the first download before it checks for premium', async ({
+  createAccount,
+  openDevice,
+  signIn,
+}) => {
+  const account = await createAccount({ babies: [buildBaby()] });
+  const device = await openDevice();
+  const { page } = device;
+  const pendingPulls: Route[] = [];
+  await page.route('**/sync/pull*', (route) => pendingPulls.push(route), { times: 1 });
+  await signIn(page, account.email);
+
+  await openFromMore(device, 'Export');
+  await expect(page.getByRole('heading', { name: 'Export' })).toBeVisible();
+  await expect(getButton(page, /^(Export CSV|See Premium)$/)).toBeHidden();
+
+  await pendingPulls[0]?.fallback();
+  await expect(getButton(page, 'See Premium')).toBeVisible();
 });
 
 for (const [login, entries] of [

@@ -43,7 +43,8 @@ export function useRunWithPremium() {
   const { database } = useSession();
   const openPaywall = useOpenPaywall();
   return (action: () => unknown): void => {
-    if (hasPremium(database)) {
+    // Before the first pull the entitlement is unknown, so the screen or the server checks it.
+    if (hasPremium(database) || !database.getStatus().hasCompletedPull) {
       action();
     } else {
       openPaywall(action);
