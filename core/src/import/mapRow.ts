@@ -28,6 +28,8 @@ const IDENTIFYING_FIELDS = [
   'tempC',
 ];
 const KEY_DECIMALS = 2;
+/** A spreadsheet saves a dose of "1,000" as "1000". */
+const THOUSANDS_SEPARATOR = /,(?=\d{3})/g;
 
 const REASONS_BY_ISSUE: Partial<Record<string, SkipReason>> = {
   end_before_start: 'end_before_start',
@@ -56,7 +58,11 @@ function getWallClockMinute(row: TrackerRow, { timeColumn }: Layout): string | u
 function toKeyPart(value: unknown): string {
   return typeof value === 'number'
     ? String(roundTo(value, KEY_DECIMALS))
-    : String(value).normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+    : String(value)
+        .normalize('NFKC')
+        .toLowerCase()
+        .replace(/\s+/g, ' ')
+        .replace(THOUSANDS_SEPARATOR, '');
 }
 
 function getContentKey(event: ImportedEvent, start: string, note: string): string {

@@ -80,6 +80,13 @@ test.each([
   });
 });
 
+test('a dose keeps its id without its thousands separator', () => {
+  const texts = ['"1,000"', '1000'].map(
+    (amount) => `Baby,Time,Medication name,Amount,,Note\nA,13/3/26 8:00,Vitamin D,${amount},IU`,
+  );
+  expect(planFiles(texts).newEvents).toMatchObject([{ dose: '1,000 IU' }]);
+});
+
 test('reports the right line below many notes with line breaks', () => {
   const rows = `A,13/3/26 8:00,Wet,"${'x'.repeat(300)}\nsecond line"\n`.repeat(1000);
   const csv = parseTrackerCsv(`Baby,Time,Status,Note\n${rows}A,13/3/26 9:00,Dry`);
