@@ -45,6 +45,11 @@ export function formatDoseTitle({ medName, dose }: Pick<Dose, 'medName' | 'dose'
   return joinDetails(medName, dose);
 }
 
+/** Prevents a line break between the number and the unit of "6 drops". */
+export function joinNumberAndUnit(dose: string | undefined): string | undefined {
+  return dose?.replace(/(\d) /, `$1${NO_BREAK_SPACE}`);
+}
+
 /** For use inside a sentence: "15:30", "yesterday 23:10" or "Dec 9, 08:00". */
 export function formatDoseTime(instant: Instant, now: Instant): string {
   const dayOffset = countDaysBetween(toLocalDate(now), toLocalDate(instant));

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, ListRow, Typography } from '@components/ui';
 import { joinDetails } from '@i18n/joinDetails';
 import { useIsCompactWindow } from '@theme/WindowWidthContext';
-import { formatDoseTime, formatMedicineName } from '../formatMedicine';
+import { formatDoseTime, formatMedicineName, joinNumberAndUnit } from '../formatMedicine';
 import { useDoseAttribution } from '../hooks/useDoseAttribution';
 import { useMarkGiven } from '../hooks/useMarkGiven';
 
@@ -80,7 +80,11 @@ export function MedicineStatusRow({
     <ListRow
       icon={isCompactWindow ? undefined : Pill}
       accent={notBefore === undefined ? 'health' : 'warning'}
-      title={joinDetails(babyName, formatMedicineName(medicine), dueSchedule?.dose)}
+      title={joinDetails(
+        babyName,
+        formatMedicineName(medicine),
+        joinNumberAndUnit(dueSchedule?.dose),
+      )}
       summary={isCompact && dueSchedule ? undefined : summary}
       onPress={onPress}
       action={
