@@ -71,7 +71,12 @@ export function PhotoComparisonScreen({ route: { params } }: RouteProps<'PhotoCo
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <View style={styles.candidate}>
-              <PhotoTile photo={item} isSelected={item === otherPhoto} onPress={setSelectedId} />
+              <PhotoTile
+                showsTime
+                photo={item}
+                isSelected={item === otherPhoto}
+                onPress={setSelectedId}
+              />
             </View>
           )}
         />

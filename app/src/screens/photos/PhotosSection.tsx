@@ -44,7 +44,12 @@ export function PhotosSection({ baby }: { baby: Baby }) {
       footer={<AddPhotoButtons babyId={baby.id} category={category} />}>
       {(hasPhotos || category) && <PhotoCategoryFilter value={category} onChange={setCategory} />}
       {hasPhotos ? (
-        <PhotoGrid key={category} photos={photos} onPress={openViewer} />
+        <PhotoGrid
+          key={category}
+          photos={photos}
+          showsTime={category !== undefined}
+          onPress={openViewer}
+        />
       ) : (
         <NoPhotos category={category} onShowAll={() => setCategory(undefined)} />
       )}

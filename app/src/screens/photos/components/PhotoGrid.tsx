@@ -11,10 +11,11 @@ const MIN_COLUMN_COUNT = 2;
 
 interface PhotoGridProps {
   photos: readonly PhotoEvent[];
+  showsTime: boolean;
   onPress(photoId: string): void;
 }
 
-export function PhotoGrid({ photos, onPress }: PhotoGridProps) {
+export function PhotoGrid({ photos, ...tileProps }: PhotoGridProps) {
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.floor(
     Math.min(width, SIZE.maxContentWidth) / fontScale / MIN_COLUMN_WIDTH,
@@ -26,7 +27,7 @@ export function PhotoGrid({ photos, onPress }: PhotoGridProps) {
         numColumns={Math.max(MIN_COLUMN_COUNT, columnCount)}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => <PhotoTile photo={item} onPress={onPress} />}
+        renderItem={({ item }) => <PhotoTile photo={item} {...tileProps} />}
       />
     </Column>
   );

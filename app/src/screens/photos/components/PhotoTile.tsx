@@ -20,12 +20,15 @@ interface PhotoTileProps {
   photo: PhotoEvent;
   /** Makes the tile a radio button in a fixed bar. */
   isSelected?: boolean;
+  /** Replaces the category with the time, which distinguishes photos of one day. */
+  showsTime?: boolean;
   onPress(photoId: string): void;
 }
 
 export const PhotoTile = memo(function PhotoTileView({
   photo,
   isSelected,
+  showsTime,
   onPress,
 }: PhotoTileProps) {
   const styles = useStyles();
@@ -33,6 +36,7 @@ export const PhotoTile = memo(function PhotoTileView({
   const { uri, status } = usePhotoFile(photo, 'thumbnail');
   const badge = isSelected ? ({ icon: Check, accent: 'health' } as const) : uri && status;
   const isRadio = isSelected !== undefined;
+  const categoryLabel = showsTime ? undefined : formatPhotoCategory(photo);
   const labelProps = {
     numberOfLines: 1,
     ...(isRadio && { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE }),
@@ -59,7 +63,7 @@ export const PhotoTile = memo(function PhotoTileView({
         {formatRelativeDay(toLocalDate(photo.start), today)}
       </Typography>
       <Typography variant="small" tone={status?.accent ?? 'textSoft'} {...labelProps}>
-        {status?.label ?? formatPhotoCategory(photo) ?? formatClockTime(photo.start)}
+        {status?.label ?? categoryLabel ?? formatClockTime(photo.start)}
       </Typography>
     </Touchable>
   );
