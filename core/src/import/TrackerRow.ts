@@ -100,7 +100,7 @@ export class TrackerRow {
   /** Returns the answer that the cell `name` needs, or skips the row if there is none. */
   requireAnswer<Option extends CellOption>(option: Option, name: string) {
     this.file.ambiguousCells[option] ??= this.getText(name);
-    const reason = option === 'dateOrder' ? 'date_order_required' : 'units_required';
+    const reason = option.endsWith('Units') ? 'units_required' : 'date_order_required';
     return this.file.options[option] ?? this.rejectCell(reason, name);
   }
 

@@ -25,6 +25,7 @@ const PHASE_COUNT = 3;
 
 const optionsSchema = z.object({
   dateOrder: z.enum(DATE_ORDERS).optional(),
+  growthDateOrder: z.enum(DATE_ORDERS).optional(),
   ...Object.fromEntries(UNIT_OPTIONS.map((option) => [option, z.enum(UNIT_SYSTEMS).optional()])),
   childName: z.string().optional(),
   fileName: z.string().optional(),
@@ -32,7 +33,11 @@ const optionsSchema = z.object({
 
 function resolveOptions(options: TrackerCsvOptions): TrackerCsvOptions {
   const unitEntries = UNIT_OPTIONS.map((option) => [option, options[option] ?? options.units]);
-  return optionsSchema.parse({ ...options, ...Object.fromEntries(unitEntries) });
+  return optionsSchema.parse({
+    ...options,
+    growthDateOrder: options.growthDateOrder ?? options.dateOrder,
+    ...Object.fromEntries(unitEntries),
+  });
 }
 
 /** Returns `text` without byte order marks and with `\n` line ends. */

@@ -17,7 +17,7 @@ export function listImportQuestions(files: readonly TrackerCsv[]): ImportQuestio
     );
     const questions: ImportQuestion[] =
       childNames.length > 1 ? [{ source, option: 'childName', childNames }] : [];
-    for (const option of ['dateOrder', ...UNIT_OPTIONS] as const) {
+    for (const option of ['dateOrder', 'growthDateOrder', ...UNIT_OPTIONS] as const) {
       const exampleCell = sourceFiles.map((file) => file.ambiguousCells[option]).find(Boolean);
       if (exampleCell !== undefined) {
         questions.push({ source, option, exampleCell });

@@ -13,7 +13,10 @@ export function findTimestamp(row: TrackerRow, name: string): Timestamp | undefi
   // An ambiguous date is valid in both orders or in neither, so an invalid cell raises no question.
   const timestamp = parseTimestamp(text, provenDateOrder);
   return timestamp && provenDateOrder === undefined && detectDateOrder(text) === 'ambiguous'
-    ? parseTimestamp(text, row.requireAnswer('dateOrder', name))
+    ? parseTimestamp(
+        text,
+        row.requireAnswer(timestamp.time ? 'dateOrder' : 'growthDateOrder', name),
+      )
     : timestamp;
 }
 

@@ -24,11 +24,16 @@ export const UNIT_OPTIONS = [
 type UnitOption = (typeof UNIT_OPTIONS)[number];
 
 /** An option that says how to read an ambiguous cell. It never overrides the file. */
-export type CellOption = 'dateOrder' | UnitOption;
+export type CellOption = 'dateOrder' | 'growthDateOrder' | UnitOption;
 
 /** Answers to what a file leaves open. */
 export interface TrackerAnswers extends Partial<Record<UnitOption, UnitSystem>> {
   dateOrder?: DateOrder;
+  /**
+   * For dates without a time; the default is `dateOrder`. Glow writes these year first, so a
+   * spreadsheet can give them another order than its other files.
+   */
+  growthDateOrder?: DateOrder;
   /** Skips the rows of any other child. */
   childName?: string;
 }

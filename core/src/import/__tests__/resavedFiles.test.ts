@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { exportBaby, exportCycle, exportPregnancy, SAMPLES } from '../../export/__tests__/samples';
-import { MAX_IMPORT_BYTES, parseTrackerCsv } from '..';
+import { listImportQuestions, MAX_IMPORT_BYTES, parseTrackerCsv } from '..';
 import { HUCKLEBERRY_HEADER, planFiles, readFixture } from './support';
 
 const ORIGINALS = [
@@ -85,6 +85,17 @@ test('a dose keeps its id without its thousands separator', () => {
     (amount) => `Baby,Time,Medication name,Amount,,Note\nA,13/3/26 8:00,Vitamin D,${amount},IU`,
   );
   expect(planFiles(texts).newEvents).toMatchObject([{ dose: '1,000 IU' }]);
+});
+
+test('Glow files from a British spreadsheet have a date order each for growth and the rest', () => {
+  const files = [
+    'Diaper time,In the diaper\n03/02/2026 12:00,pee',
+    'Date,Weight(kg)\n02/03/2026,5.8',
+  ].map((text) => parseTrackerCsv(text, { dateOrder: 'monthFirst', growthDateOrder: 'dayFirst' }));
+  expect(listImportQuestions(files)).toHaveLength(2);
+  for (const { events } of files) {
+    expect(events).toMatchObject([{ start: '2026-03-02T12:00:00.000Z' }]);
+  }
 });
 
 test('reports the right line below many notes with line breaks', () => {

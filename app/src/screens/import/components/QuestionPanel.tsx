@@ -21,6 +21,7 @@ function listOptions(question: ImportQuestion): ChoiceOption<string>[] {
         .slice(0, MAX_CHILD_COUNT)
         .map((name) => ({ value: name, label: name }));
     case 'dateOrder':
+    case 'growthDateOrder':
       return DATE_ORDERS.flatMap((value) => {
         const timestamp = parseTimestamp(question.exampleCell, value);
         return timestamp ? { value, label: formatCalendarDate(timestamp.date, 'withYear') } : [];
@@ -48,8 +49,9 @@ export function QuestionPanel({ question, babyName, answers, onAnswer }: Questio
     source: t(`source.${question.source}`),
     example: option === 'childName' ? '' : question.exampleCell,
   };
-  const title = t(`question.${option}.title`, values);
-  const hintKey = option === 'childName' || option === 'dateOrder' ? option : 'units';
+  const titleKey = option === 'growthDateOrder' ? 'dateOrder' : option;
+  const title = t(`question.${titleKey}.title`, values);
+  const hintKey = titleKey === 'childName' || titleKey === 'dateOrder' ? titleKey : 'units';
   return (
     <Panel>
       <Column gap="tiny">
