@@ -83,9 +83,10 @@ export function revertDayLogEdits(
  */
 export function combineDayLogsByDate(dayLogs: readonly DayLog[]): DayLog[] {
   const logsByDate = groupBy(sortBy(dayLogs, ['date', 'updatedAt']), ({ date }) => date);
-  return Object.values(logsByDate).map((duplicates) =>
-    duplicates.reduce((earlier, later) =>
-      writeFieldValues(later, new Map([...readFieldValues(earlier), ...readFieldValues(later)])),
-    ),
-  );
+  return Object.values(logsByDate).flatMap((duplicates) => {
+    const latestLog = duplicates.at(-1);
+    return latestLog && duplicates.length > 1
+      ? writeFieldValues(latestLog, new Map(duplicates.flatMap((log) => [...readFieldValues(log)])))
+      : duplicates;
+  });
 }
