@@ -117,7 +117,7 @@ const ROUTES = {
     ['BabySetup', 'Start tracking'],
     ['Camera', 'Capture', { babyId }],
     ['Caregivers', 'No caregivers yet', { babyId }],
-    ['DeleteAccount', /^This deletes the account for ada@/],
+    ['AccountDeletion', /^This deletes the account for ada@/],
     ['Export', 'Export CSV'],
     ['Growth', 'WHO Child Growth Standards, girls'],
     ['IllnessSummary', /^Highest: 38.6 °C/],
@@ -164,7 +164,7 @@ const ROUTES = {
     ['DayLog', 'Spotting', { date }],
     ['Period', 'First day', { periodId: findSampleRecord('periods').id }],
     ['Periods', /Current cycle$/],
-    ['PregnancySetup', 'Count from'],
+    ['NewPregnancy', 'Count from'],
   ],
 };
 

@@ -5,7 +5,7 @@ import type { Credentials, CredentialStore } from '@platform/types';
 import type { ApiClient } from '@services/types';
 import { createSerialQueue, Emitter } from '@sync/concurrency';
 import { getApiFailure } from './errors';
-import { refreshTokens } from './services/authService';
+import { refreshTokens } from './services/signInService';
 
 /** Longer than the server's 10 s limit on sending a sign-in code. */
 const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;

@@ -21,14 +21,14 @@ import { createThemedStyles, usePalette } from '@theme/PaletteContext';
 import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { rootNavigation } from './rootNavigation';
 
-const TAB_ICONS = {
+const ICONS_BY_TAB = {
   Today: Sun,
   Calendar: CalendarDays,
   Log: Plus,
   Insights: ChartLine,
   More: Ellipsis,
 } satisfies Record<string, LucideIcon>;
-type TabName = keyof typeof TAB_ICONS;
+type TabName = keyof typeof ICONS_BY_TAB;
 
 /** iOS has no trait for `tab`, so VoiceOver would read a tab as static text. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -55,7 +55,7 @@ function TabButton({
       style={styles.tab}>
       <View style={[styles.icon, name === 'Log' && logColors]}>
         <Glyph
-          icon={TAB_ICONS[name]}
+          icon={ICONS_BY_TAB[name]}
           tone={name === 'Log' ? logTone : tone}
           size={SIZE.largeIcon}
         />
@@ -95,7 +95,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         <WellnessTimerBar />
       </View>
       <View role="tablist" style={[styles.tabs, { paddingBottom: insets.bottom }]}>
-        {(Object.keys(TAB_ICONS) as TabName[]).map((name) => (
+        {(Object.keys(ICONS_BY_TAB) as TabName[]).map((name) => (
           <TabButton
             key={name}
             name={name}

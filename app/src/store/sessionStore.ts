@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { emailSchema, SESSION_IDLE_TIMEOUT_MS } from '@moonwren/core';
 import type { AuthorizedClient } from '@api/client';
-import { revokeRefreshToken, verifySignInCode } from '@api/services/authService';
+import { revokeRefreshToken, verifySignInCode } from '@api/services/signInService';
 import type { Platform } from '@platform/types';
 import type { SessionState } from '@services/types';
 import { clearUserData, openUserSession, type OpenSession } from '@services/userSession';

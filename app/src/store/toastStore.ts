@@ -11,7 +11,7 @@ export interface ToastMessage {
   actions?: readonly ToastAction[];
 }
 
-interface ToastState {
+interface ToastStore {
   toast?: ToastMessage;
   /** Heights of the stacked bottom bars that a toast must not cover, by component id. */
   barHeights: Readonly<Record<string, number>>;
@@ -19,7 +19,7 @@ interface ToastState {
   sheetIds: readonly string[];
 }
 
-export const useToastState = create<ToastState>(() => ({ barHeights: {}, sheetIds: [] }));
+export const useToastState = create<ToastStore>(() => ({ barHeights: {}, sheetIds: [] }));
 
 export function displayToast(toast: ToastMessage): void {
   useToastState.setState({ toast });

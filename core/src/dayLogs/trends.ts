@@ -5,7 +5,7 @@ import type { DayLog } from './schemas';
 import { summarizeDayLogs, type DayLogSummary, type SymptomSummary } from './summary';
 
 export const SYMPTOM_TRENDS = ['new', 'worse', 'better'] as const;
-export type SymptomTrend = (typeof SYMPTOM_TRENDS)[number];
+export type SymptomChangeKind = (typeof SYMPTOM_TRENDS)[number];
 
 /** A week with fewer logged days is not compared. */
 const MIN_COMPARED_DAY_COUNT = 2;
@@ -14,7 +14,7 @@ const MIN_INTENSITY_CHANGE = 0.25;
 
 export interface SymptomChange {
   symptom: string;
-  trend: SymptomTrend;
+  trend: SymptomChangeKind;
 }
 
 export interface PregnancyWeekSummary extends DayLogSummary {
@@ -34,7 +34,7 @@ export function getSymptomIntensity(summary: DayLogSummary, symptom: string): nu
   return severityTotal === undefined ? 0 : severityTotal / summary.loggedDayCount;
 }
 
-function getTrend(previousIntensity: number, intensity: number): SymptomTrend | undefined {
+function getTrend(previousIntensity: number, intensity: number): SymptomChangeKind | undefined {
   if (previousIntensity === 0) {
     return 'new';
   }

@@ -11,7 +11,7 @@ export { ListPanel, ListPanelItem, Panel, Separator } from './Panel';
 export { ProgressMeter, RingMeter } from './Progress';
 export { RadioChips } from './RadioChips';
 export { Screen, type ScreenProps } from './Screen';
-export { SectionTitle } from './SectionTitle';
+export { SectionHeading } from './SectionHeading';
 export { SegmentedControl, type ChoiceOption } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { EmptyView, FailureView, LoadingView } from './StatusViews';

@@ -1,6 +1,6 @@
 import { AboutScreen } from '@screens/more/AboutScreen';
 import { PaywallScreen } from '@screens/premium/PaywallScreen';
-import { DeleteAccountScreen } from '@screens/settings/DeleteAccountScreen';
+import { AccountDeletionScreen } from '@screens/settings/AccountDeletionScreen';
 import { SettingsScreen } from '@screens/settings/SettingsScreen';
 import { SyncScreen } from '@screens/settings/SyncScreen';
 import { AcceptInviteScreen } from '@screens/sharing/AcceptInviteScreen';
@@ -11,7 +11,7 @@ export type AccountParams = {
   About: undefined;
   AcceptInvite: undefined;
   Caregivers: { babyId: string };
-  DeleteAccount: undefined;
+  AccountDeletion: undefined;
   Paywall: undefined;
   Settings: undefined;
   Sync: undefined;
@@ -21,7 +21,7 @@ export const accountRoutes: RouteTable<AccountParams> = {
   About: { getComponent: () => AboutScreen },
   AcceptInvite: { getComponent: () => AcceptInviteScreen },
   Caregivers: { getComponent: () => CaregiversScreen },
-  DeleteAccount: { getComponent: () => DeleteAccountScreen },
+  AccountDeletion: { getComponent: () => AccountDeletionScreen },
   Paywall: { getComponent: () => PaywallScreen, isModal: true },
   Settings: { getComponent: () => SettingsScreen },
   Sync: { getComponent: () => SyncScreen },

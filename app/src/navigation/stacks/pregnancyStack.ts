@@ -2,12 +2,12 @@ import { BirthScreen } from '@screens/pregnancy/BirthScreen';
 import { PastPregnanciesScreen } from '@screens/pregnancy/PastPregnanciesScreen';
 import { PregnancyDetailsScreen } from '@screens/pregnancy/PregnancyDetailsScreen';
 import { PregnancyEndingScreen } from '@screens/pregnancy/PregnancyEndingScreen';
-import { PregnancySetupScreen } from '@screens/pregnancy/PregnancySetupScreen';
+import { NewPregnancyScreen } from '@screens/pregnancy/NewPregnancyScreen';
 import { PregnancyWeekScreen } from '@screens/pregnancy/PregnancyWeekScreen';
 import type { RouteTable } from '../routeTable';
 
 export type PregnancyParams = {
-  PregnancySetup: undefined;
+  NewPregnancy: undefined;
   PregnancyDetails: undefined;
   /** Default `week`: the current one. */
   PregnancyWeek: { week: number } | undefined;
@@ -17,7 +17,7 @@ export type PregnancyParams = {
 };
 
 export const pregnancyRoutes: RouteTable<PregnancyParams> = {
-  PregnancySetup: { getComponent: () => PregnancySetupScreen },
+  NewPregnancy: { getComponent: () => NewPregnancyScreen },
   PregnancyDetails: { getComponent: () => PregnancyDetailsScreen },
   PregnancyWeek: { getComponent: () => PregnancyWeekScreen },
   Birth: { getComponent: () => BirthScreen },

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { HttpStatusCode } from 'axios';
 import { useTranslation } from 'react-i18next';
-import { requestSignInCode } from '@api/services/authService';
+import { requestSignInCode } from '@api/services/signInService';
 import { useServices } from '@hooks/useServices';
 import { describeRequestFailure } from '@i18n/describeRequestFailure';
 

@@ -7,7 +7,7 @@ import { MaternalWarnings } from '@screens/pregnancy/MaternalWarnings';
 import { PostpartumCard } from '@screens/pregnancy/PostpartumCard';
 import { SharingNotices } from '@screens/sharing/SharingNotices';
 import { CycleCard } from './components/CycleCard';
-import { ForecastCard } from './components/ForecastCard';
+import { ForecastPanel } from './components/ForecastPanel';
 import { NoPredictionCard } from './components/NoPredictionCard';
 import { PeriodActions } from './components/PeriodActions';
 import { TodayLinks } from './components/TodayLinks';
@@ -30,7 +30,7 @@ export function CycleTodayScreen() {
         <>
           <CycleCard prediction={prediction} today={history.today} />
           {prediction.daysUntilPeriod < 0 && <Notice message={t('nextPeriod.lateAdvice')} />}
-          <ForecastCard history={history} />
+          <ForecastPanel history={history} />
         </>
       ) : (
         <NoPredictionCard history={history} />

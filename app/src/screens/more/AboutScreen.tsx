@@ -7,7 +7,7 @@ import {
   Panel,
   Row,
   Screen,
-  SectionTitle,
+  SectionHeading,
   Typography,
 } from '@components/ui';
 import { SIZE } from '@theme/metrics';
@@ -34,7 +34,7 @@ export function AboutScreen() {
         </Typography>
         <Typography variant="detail">{t('about.emergency')}</Typography>
       </Panel>
-      <SectionTitle title={t('about.creditsTitle')} />
+      <SectionHeading title={t('about.creditsTitle')} />
       <ListPanel>
         {CREDITS.map((credit) => (
           <ListRow

@@ -5,6 +5,6 @@ import Sprout from 'lucide-react-native/icons/sprout';
 
 export const MODE_OPTIONS = {
   cycle: { icon: Orbit, accent: 'menstrual', setupRoute: 'CycleSetup' },
-  pregnant: { icon: Sprout, accent: 'brand', setupRoute: 'PregnancySetup' },
+  pregnant: { icon: Sprout, accent: 'brand', setupRoute: 'NewPregnancy' },
   baby: { icon: Baby, accent: 'feed', setupRoute: 'BabySetup' },
 } as const satisfies Record<Mode, object>;

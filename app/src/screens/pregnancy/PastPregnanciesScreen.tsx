@@ -7,7 +7,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { Column, EmptyView, ListPanel, ListRow, Screen, SectionTitle } from '@components/ui';
+import { Column, EmptyView, ListPanel, ListRow, Screen, SectionHeading } from '@components/ui';
 import { useBabies } from '@hooks/useBabies';
 import { useRecords } from '@hooks/useRecords';
 import { formatBabyNames, formatPregnancySpan } from './formatPregnancy';
@@ -24,7 +24,7 @@ function PastPregnancy({ pregnancy }: { pregnancy: Pregnancy }) {
   const dates = formatPregnancySpan(pregnancy);
   return (
     <Column gap="small" role="group" aria-label={dates}>
-      <SectionTitle title={names || dates} detail={names && dates} />
+      <SectionHeading title={names || dates} detail={names && dates} />
       <ListPanel>
         <ListRow
           icon={NotebookText}

@@ -15,12 +15,12 @@ import { returnToTab } from '@navigation/rootNavigation';
 import { getCurrentInstant } from '@store/clock';
 import { RecoveryNotice } from './components/RecoveryNotice';
 import { RequireActivePregnancy } from './components/RequireActivePregnancy';
-import { useEndPregnancy } from './hooks/usePregnancyEnding';
+import { usePregnancyEnding } from './hooks/usePregnancyEnding';
 
 function PregnancyEndingForm({ pregnancy }: { pregnancy: Pregnancy }) {
   const { t } = useTranslation('pregnancy');
   const today = useCurrentDate();
-  const endPregnancy = useEndPregnancy(pregnancy);
+  const endPregnancy = usePregnancyEnding(pregnancy);
   const form = useValidatedForm<PregnancyEnding>(
     { endedAt: today, logRetention: 'keep' },
     (values) =>

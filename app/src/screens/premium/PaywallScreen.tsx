@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { queryKeys } from '@api/queryKeys';
+import { cacheKeys } from '@api/cacheKeys';
 import { ActionButton, LoadingView, Notice, Screen, Typography } from '@components/ui';
 import { useIsOffline } from '@hooks/useIsOffline';
 import { usePlatform } from '@hooks/useServices';
@@ -33,7 +33,7 @@ export function PaywallScreen() {
   const { billing } = usePlatform();
   const isOffline = useIsOffline();
   const plansQuery = useQuery({
-    queryKey: queryKeys.billingPlans,
+    queryKey: cacheKeys.billingPlans,
     queryFn: () => billing.getPlans(),
   });
   const [selectedPlanId, setSelectedPlanId] = useState<string>();

@@ -51,7 +51,7 @@ export function SettingsScreen({ navigation: { navigate } }: RouteProps<'Setting
           icon={Trash}
           accent="danger"
           title={t('deleteAccount.title')}
-          onPress={() => navigate('DeleteAccount')}
+          onPress={() => navigate('AccountDeletion')}
         />
       </ListPanel>
       {isNameSheetOpen && <DisplayNameSheet onClose={() => setIsNameSheetOpen(false)} />}

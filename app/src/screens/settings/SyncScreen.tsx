@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { useSyncSummary } from '@components/SyncStatusLine';
-import { ActionButton, ListPanel, ListRow, Notice, Screen, SectionTitle } from '@components/ui';
+import { ActionButton, ListPanel, ListRow, Notice, Screen, SectionHeading } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { useDatabaseStatus, useSyncStatus } from '@hooks/useRecords';
 import { useSession } from '@hooks/useServices';
@@ -60,7 +60,7 @@ export function SyncScreen() {
       {hasUnreadableChanges && <Notice accent="warning" message={t('unreadable')} />}
       <SharingNotices />
       {count > 0 && (
-        <SectionTitle
+        <SectionHeading
           title={t('notSent')}
           detail={count > visibleCount ? t('visibleCount', { visibleCount, count }) : undefined}
         />

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Milk from 'lucide-react-native/icons/milk';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, GlyphButton, Notice, Row, Screen, SectionTitle } from '@components/ui';
+import { ActionButton, GlyphButton, Notice, Row, Screen, SectionHeading } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { useRecord } from '@hooks/useRecords';
 import { useUnits } from '@hooks/useUser';
@@ -104,7 +104,7 @@ function StoredMilk({ state, onSelectContainer }: StoredMilkProps) {
       )}
       {isUsable && state.isThawed && <Notice accent="pump" message={t('container.noRefreeze')} />}
       {isUsable && <ContainerActions state={state} onCombined={onSelectContainer} />}
-      <SectionTitle title={t('container.history')} />
+      <SectionHeading title={t('container.history')} />
       <ContainerHistory container={container} />
     </Screen>
   );

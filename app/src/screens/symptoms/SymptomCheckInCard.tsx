@@ -9,7 +9,7 @@ import { SeverityControl } from './components/SeverityControl';
 import { SymptomChip } from './components/SymptomChip';
 import { useCheckIn } from './hooks/useCheckIn';
 
-function CheckIn({ pregnancy, today }: { pregnancy: Pregnancy; today: CalendarDate }) {
+function SymptomCheckIn({ pregnancy, today }: { pregnancy: Pregnancy; today: CalendarDate }) {
   const { t } = useTranslation('symptoms');
   const navigation = useNavigation();
   const { dayLog, offeredSymptoms, isMoodLow, logSymptom, clearSymptom } = useCheckIn(
@@ -65,5 +65,5 @@ function CheckIn({ pregnancy, today }: { pregnancy: Pregnancy; today: CalendarDa
 /** Today's one-tap check-in. Its state resets at midnight. */
 export function SymptomCheckInCard({ pregnancy }: { pregnancy: Pregnancy }) {
   const today = useCurrentDate();
-  return <CheckIn key={today} pregnancy={pregnancy} today={today} />;
+  return <SymptomCheckIn key={today} pregnancy={pregnancy} today={today} />;
 }

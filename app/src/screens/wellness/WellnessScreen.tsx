@@ -1,6 +1,6 @@
 import { WELLNESS_TIMER_TYPES } from '@moonwren/core';
 import { useTranslation } from 'react-i18next';
-import { ListPanel, ListRow, Screen, SectionTitle, ToggleRow } from '@components/ui';
+import { ListPanel, ListRow, Screen, SectionHeading, ToggleRow } from '@components/ui';
 import { useRecord } from '@hooks/useRecords';
 import type { RouteProps } from '@navigation/types';
 import { VitaminReminderPanel } from './components/PreferenceControls';
@@ -33,7 +33,7 @@ export function WellnessScreen({ navigation, route }: RouteProps<'Wellness'>) {
           />
         ))}
       </ListPanel>
-      <SectionTitle title={t('settings.title')} />
+      <SectionHeading title={t('settings.title')} />
       <ListPanel>
         <ToggleRow
           label={t('settings.showWeight')}

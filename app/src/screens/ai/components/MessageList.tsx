@@ -20,7 +20,7 @@ interface MessageListProps {
   question: Question;
 }
 
-function MessageBubble({ role, text }: MessageItem) {
+function ChatMessageView({ role, text }: MessageItem) {
   const { t } = useTranslation('ai');
   const styles = useStyles();
   return role === 'user' ? (
@@ -74,7 +74,7 @@ export function MessageList({ messages, question }: MessageListProps) {
     <FlashList
       ref={listRef}
       data={items}
-      renderItem={({ item }) => <MessageBubble role={item.role} text={item.text} />}
+      renderItem={({ item }) => <ChatMessageView role={item.role} text={item.text} />}
       getItemType={({ role }) => role}
       ListHeaderComponent={<Disclaimer position="content" />}
       ListFooterComponent={sentText === undefined ? null : <RequestStatus question={question} />}

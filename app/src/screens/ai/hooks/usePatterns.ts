@@ -1,7 +1,7 @@
 import { toLocalDate, type CalendarDate, type PatternSummary } from '@moonwren/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { queryKeys } from '@api/queryKeys';
+import { cacheKeys } from '@api/cacheKeys';
 import { fetchPatterns } from '@api/services/aiService';
 import { useDevicePreference } from '@hooks/useDevicePreference';
 import { useIsOffline } from '@hooks/useIsOffline';
@@ -18,7 +18,7 @@ export function usePatterns(cycleStart: CalendarDate) {
   const [storedSummary, storeSummary] = useDevicePreference<PatternSummary>('patternSummary');
   const summary = storedSummary?.cycleStart === cycleStart ? storedSummary : undefined;
   const { error, isFetching, refetch } = useQuery({
-    queryKey: queryKeys.getPatterns(cycleStart),
+    queryKey: cacheKeys.getPatterns(cycleStart),
     enabled: summary === undefined && isFocused && !isOffline,
     async queryFn() {
       // The server counts its own records.

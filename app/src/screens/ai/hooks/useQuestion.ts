@@ -3,7 +3,7 @@ import { useMutation, useMutationState, type MutationState } from '@tanstack/rea
 import type { AxiosInstance } from 'axios';
 import { useState } from 'react';
 import { getApiFailure } from '@api/errors';
-import { queryKeys } from '@api/queryKeys';
+import { cacheKeys } from '@api/cacheKeys';
 import { sendQuestion } from '@api/services/aiService';
 import { useOpenPaywall } from '@hooks/usePremium';
 import { useServices, useSession } from '@hooks/useServices';
@@ -41,7 +41,7 @@ export function useQuestion({ threadId, prefill, onThreadReplaced }: QuestionOpt
   const [initialText, setInitialText] = useState(draft ? undefined : prefill);
   const text = draft?.text ?? initialText ?? '';
 
-  const mutationKey = queryKeys.getChat(threadId);
+  const mutationKey = cacheKeys.getChat(threadId);
   const { mutate } = useMutation({
     mutationKey,
     mutationFn: (variables: ChatDraft) => submitDraft(http, session, variables),

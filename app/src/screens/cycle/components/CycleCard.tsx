@@ -7,7 +7,7 @@ import { useHasLargeText, useIsCompactWindow } from '@theme/WindowWidthContext';
 import { formatCalendarDate } from '@i18n/formatTime';
 import { formatDateInterval, formatPeriodCountdown, formatPhase } from '../formatCycle';
 import { BadgeSummary } from './BadgeSummary';
-import { CycleRing } from './CycleRing';
+import { PhaseRing } from './PhaseRing';
 
 const RING_SIZE = { regular: 144, compact: 120 };
 const MAX_RING_FONT_SCALE = 1.15;
@@ -52,12 +52,12 @@ export function CycleCard({ prediction, today }: CycleCardProps) {
         gap="gutter"
         justify="center"
         wrap>
-        <CycleRing prediction={prediction} size={ringSize}>
+        <PhaseRing prediction={prediction} size={ringSize}>
           <Typography variant="small" tone="textSoft" maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
             {t('cycleDayLabel')}
           </Typography>
           <Typography variant="hero">{cycleDay}</Typography>
-        </CycleRing>
+        </PhaseRing>
         <Column gap="tiny" fill style={hasLargeText && styles.belowRing}>
           <Typography variant="label" tone={phase}>
             {formatPhase(phase)}

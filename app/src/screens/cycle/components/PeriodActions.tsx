@@ -8,7 +8,7 @@ import { ActionButton, Row } from '@components/ui';
 import { useHasLargeText } from '@theme/WindowWidthContext';
 import { useSavePeriod } from '../hooks/useSavePeriod';
 
-const ACTION_ICONS = { start: Droplet, end: Check, edit: Pencil };
+const ICONS_BY_ACTION = { start: Droplet, end: Check, edit: Pencil };
 
 interface PeriodActionsProps {
   history: CycleHistory;
@@ -48,7 +48,7 @@ export function PeriodActions({ history, action }: PeriodActionsProps) {
         fill
         emphasis={type === 'edit' ? 'tinted' : 'filled'}
         accent="menstrual"
-        icon={ACTION_ICONS[type]}
+        icon={ICONS_BY_ACTION[type]}
         label={t(type)}
         onPress={handlers[type]}
       />

@@ -1,5 +1,5 @@
 import { toLocalDate, type BabyEvent } from '@moonwren/core';
-import { ListPanel, SectionTitle } from '@components/ui';
+import { ListPanel, SectionHeading } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
 import { formatClockTime, formatRelativeDay } from '@i18n/formatTime';
 import { EventRow } from '@screens/timeline/components/EventRow';
@@ -12,7 +12,7 @@ export function RecentEvents({ title, events }: { title: string; events: readonl
   }
   return (
     <>
-      <SectionTitle title={title} />
+      <SectionHeading title={title} />
       <ListPanel>
         {events.map((event) => (
           <EventRow

@@ -2,7 +2,7 @@ import type { Baby, Instant } from '@moonwren/core';
 import { countBy, identity } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, ListPanel, ListRow, SectionTitle } from '@components/ui';
+import { ActionButton, ListPanel, ListRow, SectionHeading } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { useBabyEvents } from '@hooks/useRecords';
 import { formatDayAndTime } from '@i18n/formatTime';
@@ -43,7 +43,7 @@ export function PastImports({ baby, onUndo }: PastImportsProps) {
   }
   return (
     <>
-      <SectionTitle title={t('past.title')} />
+      <SectionHeading title={t('past.title')} />
       <ListPanel>
         {imports.map(([importedAt, count]) => {
           const time = formatDayAndTime(importedAt, now);

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, ListPanelItem, ListRow, SectionTitle } from '@components/ui';
+import { Column, ListPanelItem, ListRow, SectionHeading } from '@components/ui';
 import { joinDetails } from '@i18n/joinDetails';
 import { SPACE } from '@theme/metrics';
 import type { ImportFile } from '../buildPreview';
@@ -30,7 +30,7 @@ export function SkippedRowList({ rows, files, babyName, children }: SkippedRowLi
       ListHeaderComponent={
         <Column style={styles.header}>
           {children}
-          {rows.length > 0 && <SectionTitle title={t('skippedRows')} />}
+          {rows.length > 0 && <SectionHeading title={t('skippedRows')} />}
         </Column>
       }
       renderItem={({ item: { fileIndex, line, reason, column, value = '' }, index }) => (

@@ -7,7 +7,7 @@ import {
 } from '@moonwren/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListPanel, ListRow, SectionTitle } from '@components/ui';
+import { ListPanel, ListRow, SectionHeading } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
 import { formatRelativeDay } from '@i18n/formatTime';
 import { formatPregnancyWeek } from '../formatPregnancy';
@@ -26,7 +26,7 @@ export function MilestoneList({ dueDate }: { dueDate: CalendarDate }) {
   }
   return (
     <>
-      <SectionTitle title={t('upcoming')} />
+      <SectionHeading title={t('upcoming')} />
       <ListPanel>
         {milestones.map(({ name, date }) => {
           const gestation = getGestation(dueDate, date);

@@ -48,7 +48,7 @@ function reportDeletion(isSaved: boolean): boolean {
 }
 
 /** Returns the function that ends `pregnancy` without a birth. A user with a baby moves to baby mode. */
-export function useEndPregnancy(pregnancy: Pregnancy) {
+export function usePregnancyEnding(pregnancy: Pregnancy) {
   const session = useSession();
   const saveChanges = useSaveChanges();
   const { database } = session;

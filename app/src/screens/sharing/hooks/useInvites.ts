@@ -4,7 +4,7 @@ import { HttpStatusCode } from 'axios';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getApiFailure } from '@api/errors';
-import { queryKeys } from '@api/queryKeys';
+import { cacheKeys } from '@api/cacheKeys';
 import { createInvite, listInvites, revokeInvite } from '@api/services/sharingService';
 import { useIsOffline } from '@hooks/useIsOffline';
 import { useOpenPaywall } from '@hooks/usePremium';
@@ -22,11 +22,11 @@ function useInvitesQuery(babyId: string) {
   const members = useRecords('memberships', { babyIds: [babyId] });
   // A new member has used one of the codes.
   useEffect(
-    () => void queryClient.invalidateQueries({ queryKey: queryKeys.getInvites(babyId) }),
+    () => void queryClient.invalidateQueries({ queryKey: cacheKeys.getInvites(babyId) }),
     [babyId, members, queryClient],
   );
   return useQuery({
-    queryKey: queryKeys.getInvites(babyId),
+    queryKey: cacheKeys.getInvites(babyId),
     queryFn: () => listInvites(api.http, babyId),
     enabled: isBabyOnServer && !isOffline,
   });

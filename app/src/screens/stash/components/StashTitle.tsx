@@ -7,7 +7,7 @@ import {
   type ContainerState,
 } from '@moonwren/core';
 import { useTranslation } from 'react-i18next';
-import { SectionTitle } from '@components/ui';
+import { SectionHeading } from '@components/ui';
 import { useUnits } from '@hooks/useUser';
 import { joinDetails } from '@i18n/joinDetails';
 import { useTrendDays } from '@screens/babyInsights/hooks/useTrendDays';
@@ -35,5 +35,5 @@ export function StashTitle({
     supplyDays !== undefined &&
       t('supplyDays', { count: supplyDays < 1 ? 0 : Math.round(supplyDays) }),
   );
-  return <SectionTitle title={t('title')} detail={usable.length > 0 ? detail : undefined} />;
+  return <SectionHeading title={t('title')} detail={usable.length > 0 ? detail : undefined} />;
 }

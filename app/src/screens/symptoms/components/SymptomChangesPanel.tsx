@@ -2,7 +2,7 @@ import {
   compareSymptomWeeks,
   SYMPTOM_TRENDS,
   type DayLog,
-  type SymptomTrend,
+  type SymptomChangeKind,
 } from '@moonwren/core';
 import type { LucideIcon } from 'lucide-react-native';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
@@ -17,7 +17,7 @@ import type { Accent } from '@theme/palette';
 import { useIsCompactWindow } from '@theme/WindowWidthContext';
 import { getSymptomLabel } from '../symptomLabels';
 
-const TREND_STYLES: Record<SymptomTrend, { icon: LucideIcon; accent: Accent }> = {
+const TREND_STYLES: Record<SymptomChangeKind, { icon: LucideIcon; accent: Accent }> = {
   new: { icon: CirclePlus, accent: 'brand' },
   worse: { icon: TrendingUp, accent: 'feed' },
   better: { icon: TrendingDown, accent: 'growth' },
@@ -34,7 +34,7 @@ export function SymptomChangesPanel({ dayLogs, onOpenSymptom }: SymptomChangesPa
   const isCompact = useIsCompactWindow();
   const changes = compareSymptomWeeks(dayLogs, useCurrentDate());
 
-  function renderTrend(trend: SymptomTrend) {
+  function renderTrend(trend: SymptomChangeKind) {
     const { icon, accent } = TREND_STYLES[trend];
     const label = t(`changes.trend.${trend}`);
     const trendChanges = changes?.filter((change) => change.trend === trend) ?? [];

@@ -1,6 +1,6 @@
 import type { Baby, Eruption } from '@moonwren/core';
 import { useTranslation } from 'react-i18next';
-import { ListPanel, ListRow, SectionTitle, Typography } from '@components/ui';
+import { ListPanel, ListRow, SectionHeading, Typography } from '@components/ui';
 import { useAuthorLabel } from '@hooks/useAuthorLabel';
 import { useCurrentDate } from '@hooks/useNow';
 import { joinDetails } from '@i18n/joinDetails';
@@ -13,7 +13,7 @@ export function EruptionList({ baby, eruptions }: { baby: Baby; eruptions: reado
   const getAuthorLabel = useAuthorLabel();
   return (
     <>
-      <SectionTitle title={t('order')} />
+      <SectionHeading title={t('order')} />
       <ListPanel>
         {eruptions.map(({ tooth, event, ordinal }) => (
           <ListRow

@@ -9,7 +9,7 @@ import {
   ListPanelItem,
   ListRow,
   LoadingView,
-  SectionTitle,
+  SectionHeading,
   Typography,
 } from '@components/ui';
 import { useNow } from '@hooks/useNow';
@@ -79,7 +79,7 @@ export function EventHistory({ events, children }: EventHistoryProps) {
       ListHeaderComponent={
         <Column style={styles.header}>
           {children}
-          {events.length > 0 && <SectionTitle title={t('history')} />}
+          {events.length > 0 && <SectionHeading title={t('history')} />}
         </Column>
       }
       ListFooterComponent={isHistoryLoaded ? null : <LoadingView />}

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { memoize, noop } from 'es-toolkit';
 import { createRecordId, toInstant } from '@moonwren/core';
-import { requestSignInCode } from '@api/services/authService';
+import { requestSignInCode } from '@api/services/signInService';
 import { createAppServices } from '@services/appServices';
 import { createMemoryStorage } from '../../../../../dev/standIns/memoryStorage';
 import { startFaultProxy } from './faultProxy';

@@ -15,7 +15,7 @@ import { PregnancyFields } from './components/PregnancyFields';
 import { usePregnancyForm } from './hooks/usePregnancyForm';
 
 /** Onboarding in pregnancy mode, and the start of a later pregnancy. */
-export function PregnancySetupScreen() {
+export function NewPregnancyScreen() {
   const { t } = useTranslation('pregnancy');
   const session = useSession();
   const saveChanges = useSaveChanges();

@@ -1,4 +1,4 @@
-export const queryKeys = {
+export const cacheKeys = {
   billingPlans: ['billingPlans'] as const,
   getInvites: (babyId: string) => ['invites', babyId] as const,
   getChat: (threadId: string) => ['chat', threadId] as const,

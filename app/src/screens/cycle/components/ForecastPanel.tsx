@@ -45,7 +45,7 @@ function Forecast({ history }: { history: CycleHistory }) {
   );
 }
 
-export function ForecastCard({ history }: { history: CycleHistory }) {
+export function ForecastPanel({ history }: { history: CycleHistory }) {
   const { t } = useTranslation('cycle');
   const isHistoryLoaded = useDatabaseStatus((status) => status.isHistoryLoaded);
   return (

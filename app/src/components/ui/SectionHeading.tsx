@@ -3,7 +3,7 @@ import { SPACE } from '@theme/metrics';
 import { Row } from './Layout';
 import { Typography } from './Typography';
 
-export function SectionTitle({ title, detail }: { title: string; detail?: string }) {
+export function SectionHeading({ title, detail }: { title: string; detail?: string }) {
   return (
     <Row justify="space-between" align="baseline" wrap style={styles.row}>
       <Typography variant="heading" role="heading">

@@ -12,14 +12,14 @@ const MARKER_STROKE_WIDTH = 4;
 const PHASE_GAP_RADIANS = 0.04;
 const OTHER_PHASE_OPACITY = 0.4;
 
-interface CycleRingProps {
+interface PhaseRingProps {
   prediction: CyclePrediction;
   size: number;
   children: ReactNode;
 }
 
 /** A decorative ring of the four phases with a marker on today. `children` state the same as text. */
-export function CycleRing({ prediction, size, children }: CycleRingProps) {
+export function PhaseRing({ prediction, size, children }: PhaseRingProps) {
   const { accents, card } = usePalette();
   const dayCount = Math.max(prediction.cycleLength, prediction.periodLength);
   const radiansPerDay = (2 * Math.PI) / dayCount;

@@ -15,7 +15,7 @@ import { describeRequestFailure } from '@i18n/describeRequestFailure';
 import { requestConfirmation } from '@store/confirmationStore';
 import { displayToast } from '@store/toastStore';
 
-export function DeleteAccountScreen() {
+export function AccountDeletionScreen() {
   const { t } = useTranslation('settings', { keyPrefix: 'deleteAccount' });
   const { api, sessionStore } = useServices();
   const user = useUser();
