@@ -13,8 +13,9 @@ function createQueryReader<Name extends CollectionName>(
   let revision: number | undefined;
   let records: readonly RecordOf<Name>[] = [];
   return function readRecords() {
-    if (revision !== database.getRevision(collection)) {
-      revision = database.getRevision(collection);
+    const currentRevision = database.getRevision(collection, query.types);
+    if (revision !== currentRevision) {
+      revision = currentRevision;
       const nextRecords = database.queryRecords(collection, query);
       records = shallow(records, nextRecords) ? records : nextRecords;
     }

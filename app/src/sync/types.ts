@@ -59,8 +59,8 @@ export interface LocalDatabase {
     collection: Name,
     query?: RecordQuery,
   ): RecordOf<Name>[];
-  /** Increases whenever a record of `collection` changes. */
-  getRevision(collection: CollectionName): number;
+  /** Increases when the result of a query of `collection`, limited to `types`, may have changed. */
+  getRevision(collection: CollectionName, types?: readonly string[]): number;
   hasPendingChange(collection: CollectionName, id: string): boolean;
   /** Returns the same object until one of its fields changes. */
   getStatus(): DatabaseStatus;

@@ -5,7 +5,6 @@ import {
   type ContainerState,
   type PumpSession,
 } from '@moonwren/core';
-import { sumBy } from 'es-toolkit';
 import type { LocalDatabase } from '@sync/types';
 
 /** The stash of every baby on the device. It is complete only once `isHistoryLoaded`. */
@@ -14,13 +13,14 @@ export interface StashSnapshot {
   activeStates: readonly ContainerState[];
 }
 
-const STASH_COLLECTIONS = ['milkContainers', 'milkContainerEvents', 'babyEvents'] as const;
-
 const cache = new WeakMap<LocalDatabase, { revision: number; snapshot: StashSnapshot }>();
 
 /** Returns the same object until a stash record, or a session with stored milk, changes. */
 export function readStash(database: LocalDatabase): StashSnapshot {
-  const revision = sumBy(STASH_COLLECTIONS, (collection) => database.getRevision(collection));
+  const revision =
+    database.getRevision('milkContainers') +
+    database.getRevision('milkContainerEvents') +
+    database.getRevision('babyEvents', ['pump']);
   const cached = cache.get(database);
   if (cached?.revision === revision) {
     return cached.snapshot;

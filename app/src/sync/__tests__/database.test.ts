@@ -220,6 +220,16 @@ describe('queryRecords', () => {
   });
 });
 
+test("a save advances the revisions of the record's old and new types only", async () => {
+  const getRevisions = () =>
+    ['diaper', 'sleep', 'pump'].map((type) => device.database.getRevision('babyEvents', [type]));
+  const diaper = createDiaper(baby);
+  await device.saveEvents([diaper]);
+  const [diaperRevision, sleepRevision, pumpRevision] = getRevisions();
+  await device.saveEvents([createSleep(baby, { id: diaper.id })]);
+  expect(getRevisions()).toEqual([diaperRevision + 1, sleepRevision + 1, pumpRevision]);
+});
+
 test('device preferences survive a restart', async () => {
   const { setValue } = device.state.session.devicePreferences.getState();
   setValue('selectedBabyId', 'first');

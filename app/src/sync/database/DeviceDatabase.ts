@@ -41,7 +41,8 @@ export class DeviceDatabase implements LocalDatabase {
     return this.replica.getView(collection).queryRecords(query, includesScope) as RecordOf<Name>[];
   };
 
-  getRevision = (collection: CollectionName) => this.replica.getRevision(collection);
+  getRevision: LocalDatabase['getRevision'] = (collection, types) =>
+    this.replica.getRevision(collection, types);
 
   hasPendingChange = (collection: CollectionName, id: string) =>
     this.replica.outbox.getEntry(collection, id) !== undefined;

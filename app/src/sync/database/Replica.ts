@@ -1,6 +1,5 @@
-import { isEqual, memoize, noop } from 'es-toolkit';
+import { compact, isEqual, memoize, noop, sumBy } from 'es-toolkit';
 import {
-  COLLECTION_NAMES,
   isCollectionName,
   SECOND_MS,
   toInstant,
@@ -11,7 +10,7 @@ import {
 } from '@moonwren/core';
 import type { KeyValueStorage } from '@platform/types';
 import { createSerialQueue, Emitter, visitInSlices } from '../concurrency';
-import { getScope, overlayChange, type KnownChange } from '../records';
+import { getScope, getStringField, overlayChange, type KnownChange } from '../records';
 import type { Outbox } from '../storage/Outbox';
 import type { ShardAddress } from '../storage/shardKeys';
 import type { ShardStore } from '../storage/ShardStore';
@@ -20,6 +19,8 @@ import { CollectionView } from './CollectionView';
 
 /** A smaller change of the clock offset is network latency. */
 const CLOCK_OFFSET_TOLERANCE_MS = SECOND_MS;
+/** The revision key of a change that affects every query. Others are `<collection>[/<type>]`. */
+const GLOBAL_REVISION_KEY = '*';
 
 export interface ReplicaOptions {
   userId: string;
@@ -37,8 +38,8 @@ export class Replica {
   readonly getView = memoize((collection: CollectionName) => new CollectionView(collection));
   private readonly storage: KeyValueStorage;
   private readonly enqueueFlush = createSerialQueue();
-  private readonly revisions = new Map<CollectionName, number>();
-  private readonly changedCollections = new Set<CollectionName>();
+  private readonly revisions = new Map<string, number>();
+  private readonly changedRevisionKeys = new Set<string>();
   private storedState: SyncState;
   private isClosed = false;
 
@@ -82,8 +83,9 @@ export class Replica {
     return entry ? overlayChange(serverRecord, entry) : serverRecord;
   }
 
-  getRevision(collection: CollectionName): number {
-    return this.revisions.get(collection) ?? 0;
+  getRevision(collection: CollectionName, types?: readonly string[]): number {
+    const keys = types?.map((type) => `${collection}/${type}`) ?? [collection];
+    return sumBy([GLOBAL_REVISION_KEY, ...keys], (key) => this.revisions.get(key) ?? 0);
   }
 
   /** Updates the view after a record changed in the shards or the outbox. */
@@ -92,21 +94,27 @@ export class Replica {
       return;
     }
     const view = this.getView(collection);
-    const wasVisible = view.getRecord(record.id) !== undefined;
+    const previous = view.getRecord(record.id);
     if (!view.setRecord(record.id, this.getLatestVersion(collection, record.id))) {
       return;
     }
-    this.changedCollections.add(collection);
+    const current = view.getRecord(record.id);
+    this.changedRevisionKeys.add(collection);
+    for (const version of compact([previous, current])) {
+      this.changedRevisionKeys.add(`${collection}/${getStringField(version, 'type')}`);
+    }
     // Queries omit the records of a deleted baby.
-    if (collection === 'babies' && wasVisible !== (view.getRecord(record.id) !== undefined)) {
-      COLLECTION_NAMES.forEach((name) => this.changedCollections.add(name));
+    if (collection === 'babies' && !(previous && current)) {
+      this.changedRevisionKeys.add(GLOBAL_REVISION_KEY);
     }
   };
 
-  /** Advances the revisions of the changed collections and notifies listeners. */
+  /** Advances the revisions of the changed records and notifies listeners. */
   publishChanges(): void {
-    this.changedCollections.forEach((name) => this.revisions.set(name, this.getRevision(name) + 1));
-    this.changedCollections.clear();
+    for (const key of this.changedRevisionKeys) {
+      this.revisions.set(key, (this.revisions.get(key) ?? 0) + 1);
+    }
+    this.changedRevisionKeys.clear();
     this.changes.emit();
   }
 
