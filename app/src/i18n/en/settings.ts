@@ -95,7 +95,8 @@ export default {
     discardMessage: 'It is only on this phone. An earlier version, if there is one, comes back.',
     reason: {
       invalid_record: 'One of its values wasn’t accepted. Check it and save it again.',
-      time_in_future: 'Its time is in the future. Fix it, or it sends by itself once that time comes.',
+      time_in_future:
+        'Its time is in the future. Fix it, or it sends by itself once that time comes.',
       clock_skew: 'Your phone’s clock is ahead. Set its time automatically.',
       forbidden: 'You don’t have permission to change this.',
       payload_too_large: 'It’s too large to send. Shorten its note.',
