@@ -23,6 +23,11 @@
         scrollbar-width: none;
         -webkit-tap-highlight-color: transparent;
       }
+      /* A covered screen keeps its layout, as on a phone. At zero height a list renders every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
     </style>
     <link rel="stylesheet" href="./fonts.css" />
   </head>
