@@ -45,7 +45,7 @@ function Patterns() {
 
 export function PatternsCard() {
   const { t } = useTranslation('ai');
-  const isHistoryLoaded = useDatabaseStatus((status) => status.isHistoryLoaded);
+  const isHistoryLoaded = useDatabaseStatus((status) => status.isUserHistoryLoaded);
   return (
     <Panel title={t('patterns.title')}>{isHistoryLoaded ? <Patterns /> : <LoadingView />}</Panel>
   );

@@ -7,7 +7,7 @@ import {
 import { noop, sumBy } from 'es-toolkit';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Lock from 'lucide-react-native/icons/lock';
-import { useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, LoadingView, Panel, Typography } from '@components/ui';
 import { useHasPremium, useOpenPaywall } from '@hooks/usePremium';
@@ -15,7 +15,7 @@ import { useDatabaseStatus, useRecords } from '@hooks/useRecords';
 import { BadgeSummary } from './BadgeSummary';
 import { ForecastTable } from './ForecastTable';
 
-function Forecast({ history }: { history: CycleHistory }) {
+const Forecast = memo(function ForecastView({ history }: { history: CycleHistory }) {
   const { t } = useTranslation('cycle', { keyPrefix: 'forecast' });
   const hasPremium = useHasPremium();
   const openPaywall = useOpenPaywall();
@@ -43,14 +43,16 @@ function Forecast({ history }: { history: CycleHistory }) {
       </Typography>
     </>
   );
-}
+});
 
 export function ForecastPanel({ history }: { history: CycleHistory }) {
   const { t } = useTranslation('cycle');
-  const isHistoryLoaded = useDatabaseStatus((status) => status.isHistoryLoaded);
+  const isHistoryLoaded = useDatabaseStatus((status) => status.isUserHistoryLoaded);
+  // Keeps the forecast out of the frame in which a saved period appears.
+  const deferredHistory = useDeferredValue(history);
   return (
     <Panel title={t('forecast.title')}>
-      {isHistoryLoaded ? <Forecast history={history} /> : <LoadingView />}
+      {isHistoryLoaded ? <Forecast history={deferredHistory} /> : <LoadingView />}
     </Panel>
   );
 }
