@@ -18,6 +18,7 @@ export default {
   byAuthor: 'by {{name}}',
   unnamedAuthor: 'another caregiver',
   saveFailed: 'That wasn’t saved. Check that your phone has free space, then try again.',
+  shareFailed: 'The share sheet didn’t open. Try again.',
   saveInvalid: 'That wasn’t saved. Check its times and amounts.',
   requestFailed: {
     network: 'Needs connection. Check your signal and try again.',

@@ -42,7 +42,6 @@ export default {
     revokeMessage: 'No one will be able to join with {{code}}.',
     revoked: 'Invite revoked',
     alreadyClosed: 'That invite was already used, or has expired.',
-    shareFailed: 'That couldn’t be shared. Copy the code instead.',
     loadFailed: 'Your open invites didn’t load.',
     limitReached: 'That’s the most invites for one day. Try again tomorrow.',
     message:

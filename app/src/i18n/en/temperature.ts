@@ -61,7 +61,6 @@ export default {
     title: 'Illness summary',
     link: 'Readings, doses, feeds and wet diapers for the doctor',
     from: 'Starting',
-    shareFailed: 'The share sheet didn’t open. Try again.',
     heading: '{{name}}, born {{birthDate}} ({{age}})',
     period: '{{from}} to {{to}}, {{time}}',
     highest: 'Highest: {{reading}}',

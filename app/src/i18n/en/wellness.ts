@@ -283,6 +283,5 @@ export default {
     empty: 'Nothing was logged in this period. Try an earlier date.',
     allEntries: 'All wellness entries',
     source: 'Self-recorded in Moonwren',
-    shareFailed: 'The summary wasn’t shared. Try again.',
   },
 };

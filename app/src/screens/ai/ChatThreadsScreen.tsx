@@ -10,7 +10,7 @@ import { useDatabaseStatus, useRecords } from '@hooks/useRecords';
 import { formatDayAndTime } from '@i18n/formatTime';
 import { joinDetails } from '@i18n/joinDetails';
 import type { RouteProps } from '@navigation/types';
-import { VirtualListPanel } from '@screens/timeline/components/VirtualListPanel';
+import { VirtualListPanel } from '@components/VirtualListPanel';
 import { Disclaimer } from './components/Disclaimer';
 import { OfflineNotice } from './components/OfflineNotice';
 import { useChatDrafts } from './hooks/useChatDrafts';

@@ -12,7 +12,7 @@ import { EmptyView, ListPanel, LoadingView, Screen } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
 import { useBabyEvents } from '@hooks/useRecords';
 import { RequireBaby } from '@screens/babies/RequireBaby';
-import { BabySwitcherButton } from '@screens/timeline/components/BabySwitcherButton';
+import { BabySwitcherButton } from '@screens/babies/BabySwitcherButton';
 import { useIsLoadedSince } from '@screens/timeline/hooks/useIsLoadedSince';
 import { BottleVolumeCard } from './components/BottleVolumeCard';
 import { DiapersCard } from './components/DiapersCard';

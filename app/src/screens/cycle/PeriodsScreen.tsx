@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, EmptyView, ListRow, Screen } from '@components/ui';
 import { joinDetails } from '@i18n/joinDetails';
-import { VirtualListPanel } from '@screens/timeline/components/VirtualListPanel';
+import { VirtualListPanel } from '@components/VirtualListPanel';
 import { formatDateInterval, formatDayCount } from './formatCycle';
 import { useCycleHistory } from './hooks/useCycleHistory';
 

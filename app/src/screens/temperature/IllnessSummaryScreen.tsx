@@ -13,10 +13,9 @@ import { DateButton } from '@components/form';
 import { ActionButton, Column, FieldFrame, Panel, Screen, Typography } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { useBabyEvents, useDatabaseStatus } from '@hooks/useRecords';
-import { usePlatform } from '@hooks/useServices';
+import { useShareText } from '@hooks/useShareText';
 import { useUnits } from '@hooks/useUser';
 import { RequireBaby } from '@screens/babies/RequireBaby';
-import { displayToast } from '@store/toastStore';
 import { formatIllnessSummary } from './formatIllnessSummary';
 import { MAX_ILLNESS_DAY_COUNT, useIllnessReadings } from './hooks/useIllnessReadings';
 
@@ -30,7 +29,7 @@ const SUMMARY_EVENT_TYPES = [
 
 function IllnessSummary({ baby }: { baby: Baby }) {
   const { t } = useTranslation(['temperature', 'common']);
-  const { sharing } = usePlatform();
+  const shareText = useShareText();
   const now = useNow();
   const units = useUnits();
   const today = toLocalDate(now);
@@ -51,10 +50,7 @@ function IllnessSummary({ baby }: { baby: Baby }) {
   });
   const { sections, text } = formatIllnessSummary({ baby, events, firstDate, now, units });
 
-  const shareSummary = () =>
-    sharing
-      .shareText(text)
-      .catch(() => displayToast({ message: t('summary.shareFailed'), isError: true }));
+  const shareSummary = () => shareText(text);
 
   return (
     <Screen

@@ -27,10 +27,9 @@ import {
 } from '@components/ui';
 import { useCurrentDate } from '@hooks/useNow';
 import { useDatabaseStatus } from '@hooks/useRecords';
-import { usePlatform } from '@hooks/useServices';
+import { useShareText } from '@hooks/useShareText';
 import type { RouteProps } from '@navigation/types';
 import { useDayLogs } from '@screens/dayLog/hooks/useDayLogs';
-import { displayToast } from '@store/toastStore';
 import { QuestionsPanel } from './components/QuestionsPanel';
 import { RequirePregnancy } from './components/RequirePregnancy';
 import { SummarySectionPanel } from './components/SummarySectionPanel';
@@ -79,7 +78,7 @@ function useAppointmentSummary(pregnancy: Pregnancy, firstDate: CalendarDate) {
 function AppointmentSummary({ pregnancy }: { pregnancy: Pregnancy }) {
   const { t } = useTranslation(['wellness', 'common']);
   const navigation = useNavigation();
-  const { sharing } = usePlatform();
+  const shareText = useShareText();
   const today = useCurrentDate();
   const isHistoryLoaded = useDatabaseStatus((status) => status.isUserHistoryLoaded);
   const { start } = getPregnancySpan(pregnancy);
@@ -96,10 +95,7 @@ function AppointmentSummary({ pregnancy }: { pregnancy: Pregnancy }) {
     firstDate,
   );
 
-  const shareSummary = () =>
-    sharing
-      .shareText(text)
-      .catch(() => displayToast({ message: t('summary.shareFailed'), isError: true }));
+  const shareSummary = () => shareText(text);
 
   return (
     <Screen

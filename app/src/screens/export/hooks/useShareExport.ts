@@ -14,7 +14,7 @@ import { useUser } from '@hooks/useUser';
 import { getSymptomLabel } from '@screens/symptoms/symptomLabels';
 import { useWellnessPreferences } from '@screens/wellness/hooks/useWellnessPreferences';
 import { displayToast } from '@store/toastStore';
-import { runStepsAsync } from '../runStepsAsync';
+import { runStepsAsync } from '@services/runStepsAsync';
 import type { ExportSubject } from './useExportSubjects';
 
 /** Keeps a name of four-byte characters within the 255 bytes that file systems allow. */

@@ -2,7 +2,7 @@ import type { Baby, TrackerAnswers, TrackerSource } from '@moonwren/core';
 import { useEffect, useMemo, useState } from 'react';
 import { usePlatform, useSession } from '@hooks/useServices';
 import { i18n } from '@i18n/i18n';
-import { runStepsAsync } from '@screens/export/runStepsAsync';
+import { runStepsAsync } from '@services/runStepsAsync';
 import { getCurrentInstant } from '@store/clock';
 import { displayToast } from '@store/toastStore';
 import {

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Column, Panel, Row, Typography } from '@components/ui';
 import { useIsOffline } from '@hooks/useIsOffline';
 import { useNow } from '@hooks/useNow';
-import { usePlatform } from '@hooks/useServices';
+import { useShareText } from '@hooks/useShareText';
 import { formatCalendarDate, formatDayAndTime } from '@i18n/formatTime';
-import { displayToast } from '@store/toastStore';
 
 interface InviteCardProps {
   invite: Invite;
@@ -16,16 +15,14 @@ interface InviteCardProps {
 
 export function InviteCard({ invite, babyName, onRevoke }: InviteCardProps) {
   const { t } = useTranslation(['sharing', 'common']);
-  const { sharing } = usePlatform();
+  const shareText = useShareText();
   const now = useNow();
   const isOffline = useIsOffline();
   const code = formatInviteCode(invite.code);
 
   function shareInvite() {
     const date = formatCalendarDate(toLocalDate(invite.expiresAt));
-    return sharing
-      .shareText(t('invite.message', { name: babyName, code, date }))
-      .catch(() => displayToast({ message: t('invite.shareFailed'), isError: true }));
+    return shareText(t('invite.message', { name: babyName, code, date }));
   }
 
   return (

@@ -14,7 +14,7 @@ import { CategoryFilter } from './CategoryFilter';
 import { DaySummary } from './DaySummary';
 import { EventRow } from './EventRow';
 import { ReviewPrompt } from './ReviewPrompt';
-import { VirtualListPanel } from './VirtualListPanel';
+import { VirtualListPanel } from '@components/VirtualListPanel';
 
 export function DayEventList({ babyId, date }: { babyId: string; date: CalendarDate }) {
   const { t } = useTranslation(['timeline', 'entries']);

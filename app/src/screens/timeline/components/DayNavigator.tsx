@@ -10,7 +10,7 @@ import { useBabies } from '@hooks/useBabies';
 import { useCurrentDate } from '@hooks/useNow';
 import { formatRelativeDay } from '@i18n/formatTime';
 import { SIZE, SPACE } from '@theme/metrics';
-import { BabySwitcherButton } from './BabySwitcherButton';
+import { BabySwitcherButton } from '@screens/babies/BabySwitcherButton';
 import { DayPickerSheet } from './DayPickerSheet';
 
 export interface DayNavigatorProps {

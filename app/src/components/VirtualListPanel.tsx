@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
-import { ListPanelItem } from '@components/ui';
+import { ListPanelItem } from './ui';
 
 interface VirtualListPanelProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
   ref?: Ref<FlashListRef<Item>>;

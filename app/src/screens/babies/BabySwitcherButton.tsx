@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Glyph, Touchable, Typography } from '@components/ui';
 import { useBabies } from '@hooks/useBabies';
-import { BabySwitcherSheet } from '@screens/babies/BabySwitcherSheet';
+import { BabySwitcherSheet } from './BabySwitcherSheet';
 import { SIZE, SPACE } from '@theme/metrics';
 
 /** The selected baby's name, which opens the switcher. Hidden while there is only one baby. */
