@@ -83,10 +83,20 @@ export async function buildPreview(outputDirectory: string): Promise<void> {
   await build(mergeConfig(viteConfig, { build: { outDir: outputDirectory } }));
 }
 
+/** Asset names hold a content hash. A revalidation would make Chromium discard its compiled code. */
+const cacheAssets: Connect.NextHandleFunction = (request, response, next) => {
+  if (request.url?.startsWith('/assets/')) {
+    response.setHeader('Cache-Control', 'max-age=31536000, immutable');
+  }
+  next();
+};
+
 export async function serveBuild(
   outputDirectory: string,
-  options: PreviewOptions,
+  options: Omit<PreviewOptions, 'middlewares'>,
 ): Promise<RunningPreview> {
-  const config = mergeConfig(createServerConfig(options), { build: { outDir: outputDirectory } });
+  const config = mergeConfig(createServerConfig({ ...options, middlewares: [cacheAssets] }), {
+    build: { outDir: outputDirectory },
+  });
   return toRunningPreview(await preview(config));
 }
