@@ -1,7 +1,7 @@
 import { GROWTH_MEASURES, type Baby, type GrowthMeasure } from '@moonwren/core';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, EmptyView, LoadingView, Screen, SegmentedControl } from '@components/ui';
 import { useDatabaseStatus } from '@hooks/useRecords';
@@ -13,10 +13,14 @@ import { GrowthRow } from './components/GrowthRow';
 import { useGrowthPoints } from './hooks/useGrowthPoints';
 import { MEASURE_ICONS } from './measureIcons';
 
+/** The rows that fit below the chart. The others render after the first frame. */
+const FIRST_FRAME_ROW_COUNT = 4;
+
 function GrowthHistory({ baby, measure }: { baby: Baby; measure: GrowthMeasure }) {
   const { t } = useTranslation('growth');
   const isHistoryLoaded = useDatabaseStatus((status) => status.isHistoryLoaded);
   const points = useGrowthPoints(baby, measure);
+  const rowCount = useDeferredValue(Infinity, FIRST_FRAME_ROW_COUNT);
   if (!isHistoryLoaded) {
     return <LoadingView />;
   }
@@ -32,7 +36,7 @@ function GrowthHistory({ baby, measure }: { baby: Baby; measure: GrowthMeasure }
   }
   return (
     <VirtualListPanel
-      data={points}
+      data={points.slice(0, rowCount)}
       keyExtractor={({ event }) => event.id}
       renderRow={(point) => <GrowthRow measure={measure} point={point} />}
       ListHeaderComponent={<GrowthOverview baby={baby} measure={measure} points={points} />}
