@@ -1,6 +1,7 @@
 export { ActionButton } from './ActionButton';
 export { Chip, ChipRow, Tag } from './Chip';
 export { FigureRow, type Figure } from './FigureRow';
+export { FilterChips } from './FilterChips';
 export { Glyph, GlyphBadge } from './Glyph';
 export { GlyphButton } from './GlyphButton';
 export { FieldFrame, LabeledInput, TextBox } from './LabeledInput';

@@ -1,8 +1,6 @@
 import { PHOTO_CATEGORIES, type PhotoCategory } from '@moonwren/core';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '@components/ui';
-import { SPACE } from '@theme/metrics';
+import { FilterChips } from '@components/ui';
 
 interface PhotoCategoryFilterProps {
   /** Undefined selects every category. */
@@ -13,28 +11,15 @@ interface PhotoCategoryFilterProps {
 export function PhotoCategoryFilter({ value, onChange }: PhotoCategoryFilterProps) {
   const { t } = useTranslation('photos');
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      role="radiogroup"
-      aria-label={t('categoryLabel')}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}>
-      {[undefined, ...PHOTO_CATEGORIES].map((category) => (
-        <Chip
-          key={category ?? 'all'}
-          role="radio"
-          accent="health"
-          label={category ? t(`category.${category}`) : t('allCategories')}
-          isSelected={category === value}
-          onPress={() => onChange(category)}
-        />
-      ))}
-    </ScrollView>
+    <FilterChips
+      label={t('categoryLabel')}
+      values={PHOTO_CATEGORIES}
+      value={value}
+      getChip={(category) => ({
+        label: category ? t(`category.${category}`) : t('allCategories'),
+        accent: 'health',
+      })}
+      onChange={onChange}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.gutter },
-  content: { gap: SPACE.small, paddingHorizontal: SPACE.gutter },
-});

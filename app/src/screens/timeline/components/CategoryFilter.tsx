@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '@components/ui';
+import { StyleSheet } from 'react-native';
+import { FilterChips } from '@components/ui';
 import { EVENT_CATEGORIES, type EventCategory } from '@screens/entries/types';
 import { SPACE } from '@theme/metrics';
 
@@ -17,28 +17,18 @@ export const CategoryFilter = memo(function CategoryFilterView({
 }: CategoryFilterProps) {
   const { t } = useTranslation(['timeline', 'entries']);
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      role="radiogroup"
-      aria-label={t('filter.label')}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}>
-      {[undefined, ...EVENT_CATEGORIES].map((category) => (
-        <Chip
-          key={category ?? 'all'}
-          role="radio"
-          label={category ? t(`entries:category.${category}`) : t('filter.all')}
-          accent={category}
-          isSelected={category === value}
-          onPress={() => onChange(category)}
-        />
-      ))}
-    </ScrollView>
+    <FilterChips
+      label={t('filter.label')}
+      values={EVENT_CATEGORIES}
+      value={value}
+      getChip={(category) => ({
+        label: category ? t(`entries:category.${category}`) : t('filter.all'),
+        accent: category,
+      })}
+      onChange={onChange}
+      style={styles.filter}
+    />
   );
 });
 
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -SPACE.gutter, marginVertical: SPACE.small },
-  content: { gap: SPACE.small, paddingHorizontal: SPACE.gutter },
-});
+const styles = StyleSheet.create({ filter: { marginVertical: SPACE.small } });
