@@ -7,6 +7,7 @@ import { Column, Row, Screen, Typography } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { formatDayAndTime } from '@i18n/formatTime';
 import type { RouteProps } from '@navigation/types';
+import { MaxFontScaleContext } from '@theme/MaxFontScaleContext';
 import { SPACE } from '@theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { MissingPhotoScreen } from './components/MissingPhotoScreen';
@@ -23,19 +24,13 @@ function ComparisonPane({ label, photo }: { label: string; photo: PhotoEvent }) 
   const file = usePhotoFile(photo, 'image');
   return (
     <Column gap="tiny" role="group" aria-label={label} style={styles.pane}>
-      <Typography variant="smallLabel" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} tone="health">
+      <Typography variant="smallLabel" tone="health">
         {label}
       </Typography>
       <ZoomablePhoto photo={photo} file={file} />
       <Column gap="none">
-        <Typography variant="smallLabel" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {formatDayAndTime(photo.start, now)}
-        </Typography>
-        <Typography
-          variant="small"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          tone={file.status?.accent ?? 'textSoft'}
-          numberOfLines={1}>
+        <Typography variant="smallLabel">{formatDayAndTime(photo.start, now)}</Typography>
+        <Typography variant="small" tone={file.status?.accent ?? 'textSoft'} numberOfLines={1}>
           {file.status?.label ?? photo.note ?? formatPhotoTitle(photo)}
         </Typography>
       </Column>
@@ -59,9 +54,7 @@ export function PhotoComparisonScreen({ route: { params } }: RouteProps<'PhotoCo
 
   const footer = (
     <>
-      <Typography variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-        {t('comparison.choose')}
-      </Typography>
+      <Typography variant="label">{t('comparison.choose')}</Typography>
       <View role="radiogroup" aria-label={t('comparison.choose')} style={styles.candidates}>
         <FlashList
           horizontal
@@ -84,12 +77,14 @@ export function PhotoComparisonScreen({ route: { params } }: RouteProps<'PhotoCo
     </>
   );
   return (
-    <Screen scrollable={false} title={formatPhotoInterval(earlier, later)} footer={footer}>
-      <Row fill wrap={false} align="stretch">
-        <ComparisonPane key={earlier.id} label={t('comparison.earlier')} photo={earlier} />
-        <ComparisonPane key={later.id} label={t('comparison.later')} photo={later} />
-      </Row>
-    </Screen>
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <Screen scrollable={false} title={formatPhotoInterval(earlier, later)} footer={footer}>
+        <Row fill wrap={false} align="stretch">
+          <ComparisonPane key={earlier.id} label={t('comparison.earlier')} photo={earlier} />
+          <ComparisonPane key={later.id} label={t('comparison.later')} photo={later} />
+        </Row>
+      </Screen>
+    </MaxFontScaleContext>
   );
 }
 

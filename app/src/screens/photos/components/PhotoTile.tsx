@@ -8,7 +8,6 @@ import { formatClockTime, formatRelativeDay } from '@i18n/formatTime';
 import { joinDetails } from '@i18n/joinDetails';
 import { SPACE } from '@theme/metrics';
 import { createThemedStyles } from '@theme/PaletteContext';
-import { MAX_BAR_FONT_SCALE } from '@theme/textStyles';
 import { describePhoto, formatPhotoCategory } from '../formatPhoto';
 import { usePhotoFile } from '../hooks/usePhotoFile';
 import { PhotoImage } from './PhotoImage';
@@ -18,7 +17,7 @@ const SELECTION_BORDER_WIDTH = 3;
 
 interface PhotoTileProps {
   photo: PhotoEvent;
-  /** Makes the tile a radio button in a fixed bar. */
+  /** Makes the tile a radio button. */
   isSelected?: boolean;
   /** Replaces the category with the time, which distinguishes photos of one day. */
   showsTime?: boolean;
@@ -37,10 +36,6 @@ export const PhotoTile = memo(function PhotoTileView({
   const badge = isSelected ? ({ icon: Check, accent: 'health' } as const) : uri && status;
   const isRadio = isSelected !== undefined;
   const categoryLabel = showsTime ? undefined : formatPhotoCategory(photo);
-  const labelProps = {
-    numberOfLines: 1,
-    ...(isRadio && { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE }),
-  };
   return (
     <Touchable
       role={isRadio ? 'radio' : 'button'}
@@ -59,10 +54,10 @@ export const PhotoTile = memo(function PhotoTileView({
           <GlyphBadge icon={badge.icon} accent={badge.accent} size={BADGE_SIZE} />
         </View>
       ) : null}
-      <Typography variant="smallLabel" {...labelProps}>
+      <Typography variant="smallLabel" numberOfLines={1}>
         {formatRelativeDay(toLocalDate(photo.start), today)}
       </Typography>
-      <Typography variant="small" tone={status?.accent ?? 'textSoft'} {...labelProps}>
+      <Typography variant="small" tone={status?.accent ?? 'textSoft'} numberOfLines={1}>
         {status?.label ?? categoryLabel ?? formatClockTime(photo.start)}
       </Typography>
     </Touchable>
