@@ -1,5 +1,4 @@
 import { PREGNANCY_WEEK_RANGE, type Pregnancy } from '@moonwren/core';
-import { useNavigation } from '@react-navigation/native';
 import { clamp } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import {
@@ -28,7 +27,6 @@ function FixedWidthPager({
   onChangeWeek,
   width,
 }: WeekPagerProps & { width: number }) {
-  const navigation = useNavigation();
   const scrollViewRef = useRef<ScrollView>(null);
   /** The week at the scroll offset. It differs from `week` only after the parent has changed that. */
   const scrolledWeekRef = useRef(week);
@@ -44,8 +42,7 @@ function FixedWidthPager({
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { min, max } = PREGNANCY_WEEK_RANGE;
     const scrolledWeek = clamp(Math.round(nativeEvent.contentOffset.x / width) + 1, min, max);
-    // A hidden screen reports offset 0 in a trailing scroll event.
-    if (scrolledWeek !== scrolledWeekRef.current && navigation.isFocused()) {
+    if (scrolledWeek !== scrolledWeekRef.current) {
       scrolledWeekRef.current = scrolledWeek;
       onChangeWeek(scrolledWeek);
     }
