@@ -1,6 +1,5 @@
 import { MINUTE_MS, SECOND_MS, type PhotoKey } from '@moonwren/core';
 import { noop, throttle } from 'es-toolkit';
-import { shallow } from 'zustand/vanilla/shallow';
 import type { Unsubscribe } from '@platform/types';
 import type { LocalDatabase } from '@sync/types';
 import type { PhotoFiles } from './PhotoFiles';
@@ -17,7 +16,7 @@ export function startPhotoCleanup(
   uploader: PhotoUploader,
 ): Unsubscribe {
   const removalTimers = new Map<string, ReturnType<typeof setTimeout>>();
-  let sweptRecords: unknown[] | undefined;
+  let sweptRevision: number | undefined;
   let isStopped = false;
 
   /** A record that is absent from an incompletely read database may still exist. */
@@ -52,12 +51,9 @@ export function startPhotoCleanup(
   }
 
   function sweepIfChanged(): void {
-    const records = [
-      ...database.queryRecords('babies'),
-      ...database.queryRecords('babyEvents', { types: ['photo'] }),
-    ];
-    if (isDatabaseComplete() && !shallow(records, sweptRecords)) {
-      sweptRecords = records;
+    const revision = database.getRevision('babies') + database.getRevision('babyEvents', ['photo']);
+    if (isDatabaseComplete() && revision !== sweptRevision) {
+      sweptRevision = revision;
       // A file that cannot be removed is found again by the next sweep.
       sweepFiles().catch(noop);
     }
