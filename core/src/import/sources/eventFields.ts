@@ -1,6 +1,12 @@
 import { keyBy } from 'es-toolkit';
-import { buildFeedTimes, type BreastFeedTiming } from '../../babyCare/breastFeeds';
-import { BREAST_SIDES, MILK_TYPES, STOOL_COLORS, type DiaperKind } from '../../babyCare/schemas';
+import { buildFeedTimes, getOppositeSide, type BreastFeedTiming } from '../../babyCare/breastFeeds';
+import {
+  BREAST_SIDES,
+  MILK_TYPES,
+  STOOL_COLORS,
+  type BreastSide,
+  type DiaperKind,
+} from '../../babyCare/schemas';
 import { addMilliseconds, getElapsedMs, type Instant } from '../../time';
 import { RowError } from '../errors';
 import { findByKeyword, toKeyword } from '../Header';
@@ -61,6 +67,13 @@ export function buildSleep(interval: { start: Instant; end: Instant }): Imported
     throw new RowError('missing_duration');
   }
   return { type: 'sleep', ...interval };
+}
+
+export function inferLastSide(
+  firstSide: BreastSide | undefined,
+  { left, right }: Record<BreastSide, number>,
+) {
+  return firstSide && left > 0 && right > 0 ? getOppositeSide(firstSide) : firstSide;
 }
 
 /** Returns a stopped timer with one segment per timed side. It lasts at least `totalMs`. */

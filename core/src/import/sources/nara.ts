@@ -1,4 +1,3 @@
-import { getOppositeSide } from '../../babyCare/breastFeeds';
 import { toInstant, type Instant } from '../../time';
 import { readDurationMs, readMeasure, requireMeasure } from '../numberCells';
 import { readInstant } from '../timeCells';
@@ -9,6 +8,7 @@ import {
   buildInterval,
   buildSidedTimes,
   buildSleep,
+  inferLastSide,
   readDiaperKind,
   readGrowthFields,
   readMilkType,
@@ -39,8 +39,7 @@ function readBreastFeed(row: TrackerRow, start: Instant, group: string) {
   };
   const firstSide = row.readChoice(`${group} Begin Side`, SIDES, 'First side');
   const lastSide = row.readChoice(`${group} End Side`, SIDES, 'Last side');
-  const hasBothSides = sideMs.left > 0 && sideMs.right > 0;
-  const side = lastSide ?? (firstSide && hasBothSides ? getOppositeSide(firstSide) : firstSide);
+  const side = lastSide ?? inferLastSide(firstSide, sideMs);
   return { type: 'feed_breast' as const, ...buildSidedTimes({ start, sideMs, side }) };
 }
 

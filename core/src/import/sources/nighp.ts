@@ -1,4 +1,3 @@
-import { getOppositeSide } from '../../babyCare/breastFeeds';
 import type { MilkType } from '../../babyCare/schemas';
 import { MINUTE_MS } from '../../time';
 import { readDurationMs, requireMeasure } from '../numberCells';
@@ -10,6 +9,7 @@ import {
   buildInterval,
   buildSidedTimes,
   buildSleep,
+  inferLastSide,
   readDiaperKind,
   readPumpVolumes,
   SIDE_CHOICES,
@@ -38,7 +38,7 @@ function readTiming(row: TrackerRow) {
   return {
     start: readInstant(row, 'Time'),
     sideMs: { left, right },
-    side: firstSide && left > 0 && right > 0 ? getOppositeSide(firstSide) : firstSide,
+    side: inferLastSide(firstSide, { left, right }),
     totalMs: readDurationMs(row, 'Total') || readDurationMs(row, 'Total duration'),
   };
 }
