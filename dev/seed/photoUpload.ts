@@ -1,3 +1,4 @@
+import { getPhotoApiPath, type PhotoKey } from '@moonwren/core';
 import { memoize } from 'es-toolkit';
 import sharp from 'sharp';
 import { drawSamplePicture } from '../standIns/samplePicture';
@@ -15,11 +16,11 @@ const renderPicture = memoize((variant: number) =>
 export async function uploadSamplePhoto(
   apiUrl: string,
   accessToken: string,
-  photo: { id: string; babyId: string },
+  photo: PhotoKey,
   variant = 0,
 ): Promise<void> {
   const jpeg = await renderPicture(variant % VARIANT_COUNT);
-  const response = await fetch(`${apiUrl}/babies/${photo.babyId}/photos/${photo.id}`, {
+  const response = await fetch(apiUrl + getPhotoApiPath(photo), {
     method: 'PUT',
     headers: { Authorization: `Bearer ${accessToken}`, 'Content-Type': 'image/jpeg' },
     body: new Uint8Array(jpeg),
